@@ -1,0 +1,21 @@
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/packages'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+  ],
+};
