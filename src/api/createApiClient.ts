@@ -1,0 +1,3 @@
+import type {Client} from 'openapi-fetch';
+
+export type ApiClient = Client<object>;
