@@ -1,0 +1,34 @@
+import {useState, type FC} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {PaperProvider} from 'react-native-paper';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {ErrorBoundary, SplashView, ToastHost} from './src/components/ui';
+import {ServicesContext} from './src/hooks/useServices';
+import {createI18n} from './src/locales/i18n';
+import type {Services} from './src/services/types';
+import {paperTheme} from './src/theme/paperTheme';
+
+type Props = {services: Services};
+
+export const App: FC<Props> = ({services}) => {
+  const [i18n] = useState(() => createI18n('en'));
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <I18nextProvider i18n={i18n}>
+            <PaperProvider theme={paperTheme}>
+              <StatusBar barStyle="dark-content" />
+              <ErrorBoundary>
+                <SplashView />
+              </ErrorBoundary>
+              <ToastHost />
+            </PaperProvider>
+          </I18nextProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+};

@@ -1,0 +1,98 @@
+import type {LucideIcon} from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {FC, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {sizes, spacing, type Tone} from '../../theme';
+import {Column} from './Column';
+import {IconTile} from './IconTile';
+import {useSurfaceColors} from './SurfaceContext';
+import {Text, type TextTone} from './Text';
+import {Touchable} from './Touchable';
+
+type Props = {
+  title: string;
+  titleTone?: TextTone;
+  subtitle?: string | null;
+  icon?: LucideIcon;
+  /** The tone of the icon's tile. */
+  tone?: Tone;
+  /** Replaces the icon, for example with an `Avatar`. */
+  leading?: ReactNode;
+  /** An amount or a badge. It moves under the title when both do not fit. */
+  trailing?: ReactNode;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+  /** Defaults to true for a pressable row without `trailing`. */
+  hasChevron?: boolean;
+  /** Defaults to the text inside the row. */
+  accessibilityLabel?: string;
+};
+
+export const ListRow: FC<Props> = ({
+  title,
+  titleTone,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  children,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing,
+  accessibilityLabel,
+}) => {
+  const surface = useSurfaceColors();
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      <Column isFlexible gap="xs">
+        <View style={styles.body}>
+          <View style={styles.titles}>
+            <Text variant="label" tone={titleTone}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" tone="secondary">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {trailing}
+        </View>
+        {children}
+      </Column>
+      {hasChevron && <ChevronRight color={surface.text} size={sizes.icon} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View aria-label={accessibilityLabel} style={styles.row}>
+      {content}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 10,
+  },
+  body: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 112},
+});

@@ -1,0 +1,43 @@
+import {formatCount, type Language} from '@dinavaravu/domain';
+import {
+  createInstance,
+  type FormatterModule,
+  type i18n,
+  type ParseKeys,
+} from 'i18next';
+import en from './en';
+import ta from './ta';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+export type TranslationKey = ParseKeys;
+
+/** Gives every interpolated integer en-IN grouping. Pass a year or an identifier as a string. */
+const integerFormatter: FormatterModule = {
+  type: 'formatter',
+  init: () => {},
+  add: () => {},
+  addCached: () => {},
+  format: value => (Number.isInteger(value) ? formatCount(value) : value),
+};
+
+/**
+ * Hermes has no `Intl.PluralRules`. i18next then selects `_one` for 1 and `_other` for
+ * every other count, which is the rule of both English and Tamil.
+ */
+export function createI18n(language: Language): i18n {
+  const instance = createInstance().use(integerFormatter);
+  instance.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: {en: {translation: en}, ta: {translation: ta}},
+    initAsync: false,
+    nsSeparator: false,
+    interpolation: {escapeValue: false, alwaysFormat: true},
+  });
+  return instance;
+}
