@@ -1,6 +1,9 @@
 import type {EntryKind, PaymentMethod, SkipReason} from './enums';
 import {isBlank, type RuleViolation} from './ruleViolation';
 
+/** The number of a loan's latest entries that a phone holds offline. */
+export const RECENT_ENTRY_COUNT = 5;
+
 type EntryInput = {
   kind: EntryKind;
   amount: number;

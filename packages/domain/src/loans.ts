@@ -1,4 +1,4 @@
-import type {LoanStatus} from './enums';
+import type {LoanStatus, Role} from './enums';
 import {LIMITS} from './limits';
 import {countInstalments} from './schedule';
 import type {RuleViolation} from './ruleViolation';
@@ -64,4 +64,9 @@ export function validateLoanAmounts(loan: LoanAmounts): LoanViolation[] {
     violations.push({field: 'openingPaidAmount', code: 'paid_above_total'});
   }
   return violations;
+}
+
+/** Only the owner lowers or deletes the balance of a loan that has entries. */
+export function canLowerBalance(role: Role, hasEntries: boolean): boolean {
+  return role === 'owner' || !hasEntries;
 }

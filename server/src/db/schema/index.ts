@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './fieldRecords';
+export * from './loanBook';
+export * from './logs';
+export * from './media';

@@ -1,0 +1,63 @@
+import type {RuleViolation} from '@dinavaravu/domain';
+
+/** Every error code of the API, with its HTTP status. The app translates each code. */
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  invalid_phone: 400,
+  invalid_image: 400,
+  invalid_code: 401,
+  invalid_token: 401,
+  deactivated: 401,
+  forbidden: 403,
+  owner_required: 403,
+  own_close: 403,
+  lapsed: 403,
+  not_found: 404,
+  unknown_day_session: 404,
+  unknown_loan_account: 404,
+  unknown_customer: 404,
+  unknown_line: 404,
+  unknown_staff: 404,
+  immutable_conflict: 409,
+  server_restored: 409,
+  day_not_open: 409,
+  already_reviewed: 409,
+  totals_changed: 409,
+  line_not_empty: 409,
+  total_below_paid: 409,
+  amount_above_outstanding: 409,
+  phone_in_use: 409,
+  last_owner: 409,
+  staff_inactive: 409,
+  payload_too_large: 413,
+  rate_limited: 429,
+  too_many_attempts: 429,
+  internal_error: 500,
+  code_not_sent: 503,
+  storage_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+type ErrorDetails = {retryAfterSeconds?: number; serverEpoch?: string};
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly details: ErrorDetails = {},
+  ) {
+    super(message);
+  }
+
+  toJSON(): {code: ErrorCode; message: string} & ErrorDetails {
+    return {code: this.code, message: this.message, ...this.details};
+  }
+}
+
+export function assertNoViolations(violations: RuleViolation[]): void {
+  if (violations.length > 0) {
+    const causes = violations.map(({field, code}) => `${field}: ${code}`);
+    throw new ApiError('invalid_request', causes.join('; '));
+  }
+}

@@ -1,0 +1,19 @@
+import {z} from 'zod';
+import {ERROR_STATUSES, type ErrorCode} from '../errors';
+
+const errorCodeSchema = z
+  .enum(Object.keys(ERROR_STATUSES) as ErrorCode[])
+  .meta({id: 'ErrorCode'});
+
+export const errorSchema = z
+  .object({
+    code: errorCodeSchema,
+    message: z.string(),
+    retryAfterSeconds: z.int().optional(),
+    serverEpoch: z.string().optional(),
+  })
+  .meta({id: 'Error'});
+
+export const errorResponseSchema = z
+  .object({error: errorSchema})
+  .meta({id: 'ErrorResponse'});

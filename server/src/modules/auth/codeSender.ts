@@ -1,0 +1,38 @@
+import {createTransport} from 'nodemailer';
+import type {Environment} from '../../config';
+
+const SMTP_TIMEOUT_MS = 10_000;
+
+export interface CodeSender {
+  sendCode(phone: string, code: string): Promise<void>;
+}
+
+type SmtpSettings = Pick<
+  Environment,
+  | 'SMTP_URL'
+  | 'SMS_FROM_ADDRESS'
+  | 'SMS_GATEWAY_ADDRESS'
+  | 'SMS_MESSAGE_TEMPLATE'
+>;
+
+/** Delivers codes through an email-to-SMS gateway. */
+export function createSmtpCodeSender(settings: SmtpSettings): CodeSender {
+  const transport = createTransport({
+    url: settings.SMTP_URL,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendCode(phone, code) {
+      await transport.sendMail({
+        from: settings.SMS_FROM_ADDRESS,
+        to: settings.SMS_GATEWAY_ADDRESS.replace(
+          '{phone}',
+          phone.replace(/\D/g, ''),
+        ),
+        text: settings.SMS_MESSAGE_TEMPLATE.replaceAll('{code}', code),
+      });
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import {ROLES} from '@dinavaravu/domain';
+import {z} from 'zod';
+import {staffSchema} from '../staff/schemas';
+
+const membershipSchema = z
+  .object({
+    staffId: z.string(),
+    businessId: z.string(),
+    businessName: z.string(),
+    role: z.enum(ROLES),
+  })
+  .meta({id: 'Membership'});
+
+export const bindingSchema = z.object({
+  staff: staffSchema,
+  agentCode: z.string(),
+});
+
+export const signInSchema = z.object({
+  token: z.string(),
+  staff: z.union([staffSchema, z.null()]),
+  agentCode: z.string().nullable(),
+  memberships: z.array(membershipSchema),
+});
+
+export type Binding = z.infer<typeof bindingSchema>;
+export type SignIn = z.infer<typeof signInSchema>;

@@ -1,0 +1,102 @@
+import {and, desc, eq, inArray, isNull, notLike, sql} from 'drizzle-orm';
+import type {StaffContext} from '../../context';
+import {customers, daySessions, entries} from '../../db/schema';
+import {matchPlaceholders, prepareOnce} from '../../db/statements';
+
+const getUnapprovedSessionsQuery = prepareOnce(db =>
+  db
+    .select({id: daySessions.id})
+    .from(daySessions)
+    .where(
+      and(
+        matchPlaceholders(daySessions.businessId),
+        inArray(daySessions.status, ['open', 'submitted']),
+        // The unary plus keeps SQLite off the agent index, which spans the agent's whole history.
+        sql`+${daySessions.agentId} = ${sql.placeholder('agentId')}`,
+      ),
+    )
+    .prepare(),
+);
+
+const getLatestSessionQuery = prepareOnce(db =>
+  db
+    .select({id: daySessions.id})
+    .from(daySessions)
+    .where(matchPlaceholders(daySessions.businessId, daySessions.agentId))
+    .orderBy(desc(daySessions.date))
+    .prepare(),
+);
+
+const getLineCustomersQuery = prepareOnce(db =>
+  db
+    .select({id: customers.id})
+    .from(customers)
+    .where(
+      and(
+        matchPlaceholders(customers.businessId, customers.lineId),
+        isNull(customers.deletedAt),
+      ),
+    )
+    .prepare(),
+);
+
+const getVisitedCustomersQuery = prepareOnce(db =>
+  db
+    .select({id: customers.id, lineId: customers.lineId})
+    .from(entries)
+    .innerJoin(
+      customers,
+      and(
+        eq(customers.businessId, entries.businessId),
+        eq(customers.id, entries.customerId),
+      ),
+    )
+    // An entry on another agent's line must not widen its author's scope.
+    .where(
+      and(
+        matchPlaceholders(entries.businessId, entries.daySessionId),
+        notLike(entries.flags, '%"not_assigned"%'),
+      ),
+    )
+    .prepare(),
+);
+
+export function listUnapprovedSessionIds({
+  db,
+  business,
+  staff,
+}: StaffContext): string[] {
+  return getUnapprovedSessionsQuery(db)
+    .all({businessId: business.id, agentId: staff.id})
+    .map(({id}) => id);
+}
+
+export function findLatestSessionId({
+  db,
+  business,
+  staff,
+}: StaffContext): string | undefined {
+  return getLatestSessionQuery(db).get({
+    businessId: business.id,
+    agentId: staff.id,
+  })?.id;
+}
+
+export function listLineCustomerIds(
+  {db, business}: StaffContext,
+  lineId: string,
+): string[] {
+  return getLineCustomersQuery(db)
+    .all({businessId: business.id, lineId})
+    .map(({id}) => id);
+}
+
+export function listVisitedCustomers(
+  {db, business}: StaffContext,
+  daySessionId: string,
+): {id: string; lineId: string}[] {
+  return getVisitedCustomersQuery(db).all({
+    businessId: business.id,
+    daySessionId,
+  });
+}

@@ -1,0 +1,79 @@
+import type {MoneyRecordType} from '@dinavaravu/domain';
+import type {StaffContext} from '../../context';
+import {assertSameContent} from '../../db/changes';
+import type {Repository} from '../../db/createRepository';
+import {daySessionRepository, entryRepository} from '../../db/repositories';
+import type {DaySessionRow, EntryRow, MoneyRecordRow} from '../../db/schema';
+import {ApiError} from '../../errors';
+import {recordAuditEvent} from '../audit/service';
+import {recomputeLoanBalance} from '../loanAccounts/balance';
+import {assertActive, assertOwner} from '../staff/permissions';
+import {assertNotLapsed} from '../subscription/service';
+import {type VoidInput, voidInputSchema} from './schemas';
+
+/** An agent voids their own records while the day is open. The owner voids any after approval. */
+function assertVoidable(context: StaffContext, session: DaySessionRow): void {
+  const {staff} = context;
+  if (session.status === 'approved' && staff.role === 'owner') {
+    assertActive(staff);
+    assertNotLapsed(context);
+  } else if (session.status !== 'open' || session.agentId !== staff.id) {
+    throw new ApiError(
+      'day_not_open',
+      `Day session ${session.id} is ${session.status}, so the caller cannot void its records.`,
+    );
+  }
+}
+
+export function voidRecord<Row extends MoneyRecordRow>(
+  context: StaffContext,
+  target: {
+    repository: Repository<Row>;
+    entityType: MoneyRecordType;
+    id: string;
+  },
+  input: VoidInput,
+): Row {
+  const {repository, entityType, id} = target;
+  const before = repository.getById(context, id);
+  const session = daySessionRepository.getById(context, before.daySessionId);
+  if (session.agentId !== context.staff.id) {
+    assertActive(context.staff);
+    assertOwner(context.staff);
+  }
+  if (before.voidedAt) {
+    assertSameContent(voidInputSchema, before, input);
+    return before;
+  }
+  assertVoidable(context, session);
+  const after = repository.updateRow(context, id, {
+    ...before,
+    ...input,
+    voidedBy: context.staff.id,
+  });
+  recordAuditEvent(context, {
+    entityType,
+    entityId: id,
+    action: 'void',
+    before,
+    after,
+  });
+  return after;
+}
+
+export function voidEntry(
+  context: StaffContext,
+  id: string,
+  input: VoidInput,
+): EntryRow {
+  const isRepeated = entryRepository.getById(context, id).voidedAt !== null;
+  const entry = voidRecord(
+    context,
+    {repository: entryRepository, entityType: 'entry', id},
+    input,
+  );
+  if (!isRepeated) {
+    recomputeLoanBalance(context, entry.loanAccountId);
+  }
+  return entry;
+}

@@ -1,0 +1,39 @@
+import type {Route} from './http/defineRoute';
+import {adjustmentRoutes} from './modules/adjustments/routes';
+import {assignmentRoutes} from './modules/assignments/routes';
+import {authRoutes} from './modules/auth/routes';
+import {businessRoutes} from './modules/businesses/routes';
+import {cashRecordRoutes} from './modules/cashRecords/routes';
+import {customerRoutes} from './modules/customers/routes';
+import {daySessionRoutes} from './modules/daySessions/routes';
+import {entryRoutes} from './modules/entries/routes';
+import {healthRoutes} from './modules/health/routes';
+import {lineRoutes} from './modules/lines/routes';
+import {loanAccountRoutes} from './modules/loanAccounts/routes';
+import {mediaRoutes} from './modules/media/routes';
+import {staffRoutes} from './modules/staff/routes';
+import {submissionRoutes} from './modules/submissions/routes';
+import {subscriptionRoutes} from './modules/subscription/routes';
+import {syncRoutes} from './modules/sync/routes';
+import {voidRoutes} from './modules/voids/routes';
+
+/** Express tries routes in order, so the two that phones call all day come first. */
+export const routes: Route[] = [
+  ...syncRoutes,
+  ...entryRoutes,
+  ...adjustmentRoutes,
+  ...assignmentRoutes,
+  ...authRoutes,
+  ...businessRoutes,
+  ...cashRecordRoutes,
+  ...customerRoutes,
+  ...daySessionRoutes,
+  ...healthRoutes,
+  ...lineRoutes,
+  ...loanAccountRoutes,
+  ...mediaRoutes,
+  ...staffRoutes,
+  ...submissionRoutes,
+  ...subscriptionRoutes,
+  ...voidRoutes,
+];
