@@ -24,7 +24,7 @@ export const Figure: FC<FigureProps> = ({
   trailing,
 }) => (
   <View role="group" aria-label={label} style={styles.figure}>
-    <Row>
+    <Row justify={align === 'right' ? 'flex-end' : 'space-between'}>
       <Text
         variant="caption"
         tone="secondary"
@@ -42,5 +42,5 @@ export const Figure: FC<FigureProps> = ({
 
 const styles = StyleSheet.create({
   figure: {maxWidth: '100%'},
-  label: {flexGrow: 1, flexShrink: 1},
+  label: {flexShrink: 1},
 });

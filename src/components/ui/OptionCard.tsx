@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
   },
-  labels: {flexGrow: 1, flexShrink: 1},
-  checkmark: {width: sizes.icon, marginLeft: -spacing.xs},
+  labels: {flexShrink: 1, marginRight: -spacing.xs},
+  checkmark: {width: sizes.icon, marginLeft: 'auto'},
   disabled: {opacity: 0.6},
 });

@@ -2,7 +2,10 @@ import {Children, isValidElement, type FC, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Row} from './Row';
 
-/** Lays out buttons or tiles two to a row, and stacks those whose content needs more width. */
+/**
+ * Lays out buttons or tiles two to a row, and stacks those whose content needs more width.
+ * On a phone, a child that contains a row with `flexGrow` measures as full width and always stacks.
+ */
 export const SplitRow: FC<PropsWithChildren> = ({children}) => (
   <Row isWrapping align="stretch" gap="md">
     {Children.toArray(children)

@@ -7,7 +7,7 @@ import {Touchable} from './Touchable';
 
 const ICON_SIZE = 22;
 /** The largest scale at which five labels fit in 320 dp. */
-const MAX_LABEL_SCALE = 1.15;
+const MAX_LABEL_SCALE = 1.1;
 
 /** Reads each screen's `title`, `tabBarIcon`, `tabBarBadge` and `tabBarAccessibilityLabel` options. */
 export const TabBar: FC<BottomTabBarProps> = ({
