@@ -1,22 +1,24 @@
 type RoutePosition = {id: string; routeOrder: number};
 
 /**
- * Returns the new positions of the customers that must move down so that `inserted` can take
- * its `routeOrder`. `lineCustomers` are the customers of the same line.
+ * Returns, with their new `routeOrder`, the customers that must move down so that `inserted` can
+ * take its position. `lineCustomers` are the customers of the same line.
  */
-export function listRouteOrderShifts(
-  lineCustomers: readonly RoutePosition[],
+export function listRouteOrderShifts<Customer extends RoutePosition>(
+  lineCustomers: readonly Customer[],
   inserted: RoutePosition,
-): RoutePosition[] {
+): Customer[] {
   const following = lineCustomers
     .filter(
       ({id, routeOrder}) =>
         id !== inserted.id && routeOrder >= inserted.routeOrder,
     )
     .sort((first, second) => first.routeOrder - second.routeOrder);
-  return following.flatMap(({id, routeOrder}, index) => {
+  return following.flatMap((customer, index) => {
     const minRouteOrder = inserted.routeOrder + index + 1;
-    return routeOrder < minRouteOrder ? [{id, routeOrder: minRouteOrder}] : [];
+    return customer.routeOrder < minRouteOrder
+      ? [{...customer, routeOrder: minRouteOrder}]
+      : [];
   });
 }
 

@@ -1,0 +1,131 @@
+import {
+  buildDaySessionId,
+  calculateDayTotals,
+  type DayStatus,
+  type DayTotals,
+  getDayStatus,
+} from '@dinavaravu/domain';
+import {createSelector} from '@reduxjs/toolkit';
+import type {Schemas} from '../../api/types';
+import type {RootState} from '../../store/createStore';
+import type {OutboxItem} from '../../store/outboxItem';
+import {indexById} from '../../utils/records';
+import {createLocalItemsSelector} from '../outbox/selectors';
+import {selectCache} from '../records/cacheSelectors';
+import {
+  type CashMovement,
+  type Entry,
+  type Expense,
+  selectCashMovements,
+  selectEntries,
+  selectExpenses,
+} from '../records/moneyRecordSelectors';
+
+type DaySession = Schemas['DaySession'];
+
+function createSession(
+  {entityId, payload}: OutboxItem<'daySession'>,
+  agentId: string,
+): DaySession {
+  return {
+    ...payload,
+    id: entityId,
+    agentId,
+    status: 'open',
+    submissionId: null,
+    submittedAt: null,
+    countedCash: null,
+    varianceNote: null,
+    reviewedBy: null,
+    rejectReason: null,
+    approvedTotals: null,
+  };
+}
+
+function applySubmission(
+  session: DaySession,
+  {entityId, createdAt, payload}: OutboxItem<'submission'>,
+): DaySession {
+  if (session.status === 'approved' || session.submissionId === entityId) {
+    return session;
+  }
+  return {
+    ...session,
+    status: 'submitted',
+    submissionId: entityId,
+    submittedAt: createdAt,
+    openingCash: payload.openingCash ?? session.openingCash,
+    countedCash: payload.countedCash,
+    varianceNote: payload.varianceNote ?? null,
+    reviewedBy: null,
+    rejectReason: null,
+  };
+}
+
+/** The signed-in staff member's unapproved and latest sessions, newest first. */
+export const selectDaySessions = createSelector(
+  [
+    (state: RootState) => selectCache(state).daySessions,
+    createLocalItemsSelector('daySession'),
+    createLocalItemsSelector('submission'),
+    (state: RootState) => state.sync.staffId,
+  ],
+  (cachedSessions, sessionItems, submissionItems, staffId) => {
+    // A pulled session comes last and wins: the first opening cash stands.
+    const sessionsById = indexById([
+      ...sessionItems.map(item => createSession(item, staffId)),
+      ...cachedSessions,
+    ]);
+    for (const item of submissionItems) {
+      const session = sessionsById.get(item.payload.daySessionId);
+      if (session) {
+        sessionsById.set(session.id, applySubmission(session, item));
+      }
+    }
+    return [...sessionsById.values()].sort((first, second) =>
+      second.date.localeCompare(first.date),
+    );
+  },
+);
+
+export const selectTodaySessionId = ({sync}: RootState): string =>
+  buildDaySessionId(sync.staffId, sync.businessDate);
+
+export const selectDaySession = (
+  state: RootState,
+  daySessionId: string,
+): DaySession | undefined =>
+  selectDaySessions(state).find(session => session.id === daySessionId);
+
+export const selectTodayStatus = (state: RootState): DayStatus =>
+  getDayStatus(selectDaySession(state, selectTodaySessionId(state)));
+
+export type Day = {
+  session: DaySession;
+  entries: Entry[];
+  expenses: Expense[];
+  cashMovements: CashMovement[];
+  totals: DayTotals;
+};
+
+/** Selects a session with its records and current totals, or null if it has not been opened. */
+export const selectDay = createSelector(
+  [selectDaySession, selectEntries, selectExpenses, selectCashMovements],
+  (session, entries, expenses, cashMovements): Day | null => {
+    if (!session) {
+      return null;
+    }
+    const isInSession = (record: {daySessionId: string}): boolean =>
+      record.daySessionId === session.id;
+    const records = {
+      entries: entries.filter(isInSession),
+      expenses: expenses.filter(isInSession),
+      cashMovements: cashMovements.filter(isInSession),
+    };
+    return {
+      session,
+      ...records,
+      totals: calculateDayTotals(session.openingCash, records),
+    };
+  },
+);

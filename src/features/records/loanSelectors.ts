@@ -1,0 +1,117 @@
+import {
+  calculateLoanBalance,
+  excludeVoided,
+  getBusinessDate,
+  groupBy,
+  parseDaySessionId,
+  RECENT_ENTRY_COUNT,
+  sumAmounts,
+} from '@dinavaravu/domain';
+import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
+import type {Schemas} from '../../api/types';
+import type {RootState} from '../../store/createStore';
+import type {OutboxItem} from '../../store/outboxItem';
+import {indexById} from '../../utils/records';
+import {createLocalItemsSelector} from '../outbox/selectors';
+import {applyEdit, listUndeleted} from './applyEdit';
+import {selectBusiness, selectCache} from './cacheSelectors';
+import {
+  type Entry,
+  selectCachedEntries,
+  selectEntries,
+} from './moneyRecordSelectors';
+
+type LoanAccount = Schemas['LoanAccount'];
+
+function addPaidAmount(loan: LoanAccount, amount: number): LoanAccount {
+  const changedLoan = {...loan, paidAmount: loan.paidAmount + amount};
+  return {...changedLoan, ...calculateLoanBalance(changedLoan)};
+}
+
+function applyLoanEdit(
+  loansById: Map<string, LoanAccount>,
+  item: OutboxItem<'loanAccount'>,
+  closedWeekdays: number[],
+): void {
+  const previousOpeningPaid =
+    loansById.get(item.entityId)?.openingPaidAmount ?? 0;
+  applyEdit(loansById, item, values => ({
+    id: item.entityId,
+    accountNumber: null,
+    intervalDays: null,
+    openingPaidAmount: 0,
+    paidAmount: 0,
+    closedWeekdays,
+    createdDate: getBusinessDate(Date.parse(item.createdAt)),
+    deletedAt: null,
+    recentEntries: [],
+    ...values,
+    ...calculateLoanBalance({...values, paidAmount: 0}),
+  }));
+  const loan = loansById.get(item.entityId);
+  if (loan) {
+    loansById.set(
+      loan.id,
+      addPaidAmount(loan, loan.openingPaidAmount - previousOpeningPaid),
+    );
+  }
+}
+
+const selectEditedLoansById = createSelector(
+  [
+    (state: RootState) => selectCache(state).loanAccounts,
+    createLocalItemsSelector('loanAccount'),
+    (state: RootState) => selectBusiness(state).closedWeekdays,
+  ],
+  (cachedLoans, items, closedWeekdays) => {
+    const loansById = indexById(cachedLoans);
+    items.forEach(item => applyLoanEdit(loansById, item, closedWeekdays));
+    return loansById;
+  },
+);
+
+/** Applies an entry or void that the pulled loan does not reflect. `cachedEntry` is the version that it does. */
+const applyEntry = weakMapMemoize(
+  (loan: LoanAccount, entry: Entry, cachedEntry?: Entry): LoanAccount => {
+    const recentEntry = {
+      id: entry.id,
+      date: parseDaySessionId(entry.daySessionId).date,
+      kind: entry.kind,
+      method: entry.method ?? undefined,
+      skipReason: entry.skipReason ?? undefined,
+      amount: entry.amount,
+      isVoided: Boolean(entry.voidedAt),
+    };
+    const recentEntries = cachedEntry
+      ? loan.recentEntries.map(recent =>
+          recent.id === entry.id ? recentEntry : recent,
+        )
+      : [recentEntry, ...loan.recentEntries].slice(0, RECENT_ENTRY_COUNT);
+    const difference =
+      sumAmounts(excludeVoided([entry])) -
+      sumAmounts(excludeVoided(cachedEntry ? [cachedEntry] : []));
+    return addPaidAmount({...loan, recentEntries}, difference);
+  },
+);
+
+/** Includes deleted loans. Balances count the entries and voids in the outbox. */
+export const selectLoanAccountsById = createSelector(
+  [selectEditedLoansById, selectEntries, selectCachedEntries],
+  (editedLoansById, entries, cachedEntries) => {
+    const loansById = new Map(editedLoansById);
+    const cachedEntriesById = indexById(cachedEntries);
+    for (const entry of entries) {
+      const loan = loansById.get(entry.loanAccountId);
+      const cachedEntry = cachedEntriesById.get(entry.id);
+      if (loan && entry !== cachedEntry) {
+        loansById.set(loan.id, applyEntry(loan, entry, cachedEntry));
+      }
+    }
+    return loansById;
+  },
+);
+
+export const selectLoanAccountsByCustomerId = createSelector(
+  [selectLoanAccountsById],
+  loansById => groupBy(listUndeleted(loansById), loan => loan.customerId),
+);

@@ -1,0 +1,82 @@
+import type {FileService} from '../../services/files';
+import type {OutboxItem} from '../outboxItem';
+import {decodeStoredValue, encodeStoredValue} from './storedValue';
+
+export type JournalFile = {
+  path: string;
+  sequence: number;
+  /** The date on which the item left the outbox, or null while it is there. */
+  archivedDate: string | null;
+};
+
+/**
+ * A second copy of each outbox item, one file each: `pending/<sequence>.json`, then
+ * `synced/<sequence>_<date>.json`. It repairs an MMKV rollback and refills a restored server.
+ */
+export type Journal = {
+  listFiles(): Promise<JournalFile[]>;
+  readItem(file: JournalFile): Promise<OutboxItem | null>;
+  writePending(item: OutboxItem): Promise<void>;
+  deletePending(item: OutboxItem): Promise<void>;
+  archiveItem(item: OutboxItem, date: string): Promise<void>;
+  deleteFile(file: JournalFile): Promise<void>;
+  getPhotoPath(photoKey: string): string;
+};
+
+export function createJournal(files: FileService, staffKey: string): Journal {
+  const getPendingPath = (item: OutboxItem): string =>
+    `${staffKey}/pending/${item.sequence}.json`;
+
+  let lastOperation: Promise<unknown> = Promise.resolve();
+  /** Runs file operations in the order of their calls, so an older write never replaces a newer one. */
+  function enqueueOperation<Result>(
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
+    const result = lastOperation.then(operation, operation);
+    lastOperation = result;
+    return result;
+  }
+
+  async function listDirectory(directory: string): Promise<JournalFile[]> {
+    const fileNames = await files.listFileNames(directory);
+    return fileNames.flatMap(fileName => {
+      const [, sequence, archivedDate = null] =
+        /^(\d+)(?:_([\d-]+))?\.json$/.exec(fileName) ?? [];
+      return sequence
+        ? {
+            path: `${directory}/${fileName}`,
+            sequence: Number(sequence),
+            archivedDate,
+          }
+        : [];
+    });
+  }
+
+  return {
+    listFiles: () =>
+      enqueueOperation(async () => [
+        ...(await listDirectory(`${staffKey}/pending`)),
+        ...(await listDirectory(`${staffKey}/synced`)),
+      ]),
+    readItem: file =>
+      enqueueOperation(async () =>
+        decodeStoredValue(await files.readText(file.path)),
+      ),
+    writePending: item =>
+      enqueueOperation(() =>
+        files.writeText(getPendingPath(item), encodeStoredValue(item)),
+      ),
+    deletePending: item =>
+      enqueueOperation(() => files.deleteFile(getPendingPath(item))),
+    archiveItem: (item, date) =>
+      enqueueOperation(async () => {
+        await files.writeText(
+          `${staffKey}/synced/${item.sequence}_${date}.json`,
+          encodeStoredValue(item),
+        );
+        await files.deleteFile(getPendingPath(item));
+      }),
+    deleteFile: file => enqueueOperation(() => files.deleteFile(file.path)),
+    getPhotoPath: photoKey => `${staffKey}/photos/${photoKey}.jpg`,
+  };
+}

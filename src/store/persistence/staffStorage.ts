@@ -1,0 +1,82 @@
+import {AppError} from '../../api/errors';
+import type {KeyValueStore, StorageService} from '../../services/storage';
+import type {Cache} from '../cache';
+import type {OutboxItem} from '../outboxItem';
+import type {ServerContact} from '../syncSlice';
+import {decodeStoredValue, encodeStoredValue} from './storedValue';
+
+const ITEM_KEY_PREFIX = 'item.';
+
+/** One stored value. `write` throws `storage_full` when the value was not stored. */
+export type StorageSlot<Value> = {
+  read(): Value | null;
+  write(value: Value): void;
+  remove(): void;
+};
+
+/** The two key-value stores of one staff member: the outbox outlives a sign-out, the cache does not. */
+export type StaffStorage = {
+  readItems(): OutboxItem[];
+  getItemSlot(sequence: number): StorageSlot<OutboxItem>;
+  serverEpoch: StorageSlot<string>;
+  cache: StorageSlot<Cache>;
+  contact: StorageSlot<ServerContact>;
+  /** For a form's draft or a screen's preference. */
+  getUiSlot<Value>(name: string): StorageSlot<Value>;
+  clearCache(): void;
+  /** Makes later writes throw, so that a request still in flight cannot write after a sign-out. */
+  close(): void;
+};
+
+export function openStaffStorage(
+  service: StorageService,
+  staffKey: string,
+): StaffStorage {
+  const outboxStore = service.openStore(`outbox.${staffKey}`);
+  const cacheStore = service.openStore(`cache.${staffKey}`);
+  let isClosed = false;
+
+  function modifyKey(key: string, operation: () => void): void {
+    if (isClosed) {
+      throw new Error(`Key ${key} was modified after its storage was closed.`);
+    }
+    try {
+      operation();
+    } catch (error) {
+      throw new AppError(
+        'storage_full',
+        `Key ${key} was not stored: ${String(error)}`,
+      );
+    }
+  }
+
+  function createSlot<Value>(
+    store: KeyValueStore,
+    key: string,
+  ): StorageSlot<Value> {
+    return {
+      read: () => decodeStoredValue(store.getString(key)),
+      write: value =>
+        modifyKey(key, () => store.set(key, encodeStoredValue(value))),
+      remove: () => modifyKey(key, () => store.remove(key)),
+    };
+  }
+
+  return {
+    readItems: () =>
+      outboxStore
+        .getAllKeys()
+        .filter(key => key.startsWith(ITEM_KEY_PREFIX))
+        .flatMap(key => createSlot<OutboxItem>(outboxStore, key).read() ?? []),
+    getItemSlot: sequence =>
+      createSlot(outboxStore, `${ITEM_KEY_PREFIX}${sequence}`),
+    serverEpoch: createSlot(outboxStore, 'serverEpoch'),
+    cache: createSlot(cacheStore, 'records'),
+    contact: createSlot(cacheStore, 'contact'),
+    getUiSlot: name => createSlot(cacheStore, `ui.${name}`),
+    clearCache: () => cacheStore.clearAll(),
+    close() {
+      isClosed = true;
+    },
+  };
+}
