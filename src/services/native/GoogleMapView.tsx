@@ -1,0 +1,59 @@
+import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import MapView, {
+  PROVIDER_GOOGLE,
+  type LatLng,
+  type MapPressEvent,
+} from 'react-native-maps';
+import type {MapMarker, MapViewProps} from '../map';
+import {MapPin} from './MapPin';
+import {getInitialRegion} from './mapRegion';
+
+/** A pin is rasterized once, so a change of appearance must remount it. */
+const getPinKey = (marker: MapMarker): string =>
+  [marker.id, marker.label, marker.backgroundColor, marker.labelColor].join();
+
+export const GoogleMapView = ({
+  markers,
+  initialCenter,
+  onMarkerPress,
+  onMapPress,
+}: MapViewProps): ReactElement => {
+  const [initialRegion] = useState(() =>
+    getInitialRegion(markers, initialCenter),
+  );
+
+  const reportMapPress = ({latitude, longitude}: LatLng): void =>
+    onMapPress?.({lat: latitude, lng: longitude});
+
+  const handlePress = ({nativeEvent}: MapPressEvent): void => {
+    // A marker's press event bubbles to the map.
+    if (nativeEvent.action !== 'marker-press') {
+      reportMapPress(nativeEvent.coordinate);
+    }
+  };
+
+  return (
+    <MapView
+      provider={PROVIDER_GOOGLE}
+      style={styles.map}
+      initialRegion={initialRegion}
+      userInterfaceStyle="light"
+      moveOnMarkerPress={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      showsIndoors={false}
+      toolbarEnabled={false}
+      onPress={handlePress}
+      onPoiClick={event => reportMapPress(event.nativeEvent.coordinate)}
+      onMarkerPress={event => onMarkerPress?.(event.nativeEvent.id)}>
+      {markers.map(marker => (
+        <MapPin key={getPinKey(marker)} {...marker} />
+      ))}
+    </MapView>
+  );
+};
+
+const styles = StyleSheet.create({
+  map: {flex: 1},
+});
