@@ -6,6 +6,9 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 import type {ChoiceProps} from './types';
 
+/** The largest scale at which three Tamil labels fit in 320 dp without breaking a word. */
+const MAX_LABEL_SCALE = 1.15;
+
 export const SegmentedControl = <Value extends string>({
   label,
   options,
@@ -28,7 +31,10 @@ export const SegmentedControl = <Value extends string>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}>
-            <Text align="center" weight={isSelected ? 'semiBold' : 'medium'}>
+            <Text
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              align="center"
+              weight={isSelected ? 'semiBold' : 'medium'}>
               {option.label}
             </Text>
           </Touchable>
