@@ -1,11 +1,17 @@
+import {once} from 'node:events';
 import {createDevApp} from './createDevApp';
 import {createDevDependencies} from './createDevDependencies';
-import {SIGN_IN_CODE} from './testLogins';
+import {seedDemoBusiness} from './demo/seedDemoBusiness';
+import {SIGN_IN_CODE, TEST_PHONES} from './testLogins';
 
 const port = Number(process.env.API_PORT ?? 3000);
+const dependencies = createDevDependencies();
 
-createDevApp(createDevDependencies())
-  .listen(port, '127.0.0.1')
-  .on('listening', () =>
-    console.log(`API: http://localhost:${port}\nSign-in code: ${SIGN_IN_CODE}`),
-  );
+await seedDemoBusiness(dependencies);
+await once(createDevApp(dependencies).listen(port, '127.0.0.1'), 'listening');
+
+console.log(`API: http://localhost:${port}`);
+for (const [role, phone] of Object.entries(TEST_PHONES)) {
+  console.log(`Test login (${role}): ${phone}`);
+}
+console.log(`Sign-in code: ${SIGN_IN_CODE}`);
