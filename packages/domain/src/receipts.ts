@@ -9,8 +9,14 @@ export type ReceiptNumberParts = {
   sequence: number;
 };
 
+/** A server restore advances `receiptSeq` to at least this value. */
+export const FIRST_RESTORED_RECEIPT_SEQ = 1_000_000;
+
+/** Returns a code such as `A17`. After a restore, base 36 keeps the code short: `R57R7K1`. */
 export function formatAgentCode(receiptSeq: number): string {
-  return `A${String(receiptSeq).padStart(2, '0')}`;
+  return receiptSeq < FIRST_RESTORED_RECEIPT_SEQ
+    ? `A${String(receiptSeq).padStart(2, '0')}`
+    : `R${receiptSeq.toString(36).toUpperCase()}`;
 }
 
 export function formatReceiptNumber({
