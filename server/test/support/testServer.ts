@@ -1,62 +1,11 @@
-import {once} from 'node:events';
-import {getBusinessDate} from '@dinavaravu/domain';
-import {pino} from 'pino';
-import request from 'supertest';
 import {onTestFinished} from 'vitest';
-import {createDevDependencies} from '../../dev/createDevDependencies';
-import {SIGN_IN_CODE} from '../../dev/testLogins';
-import {createApp} from '../../src/app';
+import {listenOnLoopback} from './loopbackServer';
 
-/** A Friday. */
-export const TODAY = '2027-01-08';
-export const DAY_MS = 24 * 60 * 60 * 1000;
+export {DAY_MS, TODAY} from './loopbackServer';
 
-/** Starts the production app on in-memory storage, with a clock that stands at 09:30 in India. */
-export async function startTestServer(overrides = {}) {
-  let timeMs = Date.parse(`${TODAY}T04:00:00.000Z`);
-  const dependencies = createDevDependencies({
-    getTimeMs: () => timeMs,
-    logger: pino({level: process.env.LOG_LEVEL ?? 'silent'}),
-    ...overrides,
-  });
-  const listener = createApp(dependencies).listen(0, '127.0.0.1');
-  onTestFinished(() => void listener.close());
-  await once(listener, 'listening');
-
-  /** Returns `get`, `put`, `post`, `patch` and `delete`, each taking a path and a JSON body. */
-  function createClient(token) {
-    const headers = token ? {Authorization: `Bearer ${token}`} : {};
-    return Object.fromEntries(
-      ['get', 'put', 'post', 'patch', 'delete'].map(method => [
-        method,
-        (path, body) => {
-          const pendingRequest = request(listener)[method](path).set(headers);
-          return body === undefined
-            ? pendingRequest
-            : pendingRequest.send(body);
-        },
-      ]),
-    );
-  }
-  const anonymous = createClient();
-
-  return {
-    ...dependencies,
-    listener,
-    anonymous,
-    createClient,
-    getTimestamp: () => new Date(timeMs).toISOString(),
-    getDate: () => getBusinessDate(timeMs),
-    advanceTime(durationMs) {
-      timeMs += durationMs;
-    },
-    /** Returns a client together with the response of `/auth/verify`. */
-    async signIn(phone) {
-      await anonymous.post('/auth/code', {phone}).expect(200);
-      const {body} = await anonymous
-        .post('/auth/verify', {phone, code: SIGN_IN_CODE})
-        .expect(200);
-      return {...createClient(body.token), ...body};
-    },
-  };
+/** Starts a server that stops when the current test ends. */
+export async function startTestServer(overrides) {
+  const server = await listenOnLoopback(overrides);
+  onTestFinished(() => void server.listener.close());
+  return server;
 }
