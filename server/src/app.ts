@@ -20,11 +20,10 @@ export function createAppContext(dependencies: AppDependencies): AppContext {
   };
 }
 
-export function createApp(
-  dependencies: AppDependencies,
+export function createAppWithContext(
+  context: AppContext,
   additionalRoutes: Route[] = [],
 ): Express {
-  const context = createAppContext(dependencies);
   const app = express();
   app.set('trust proxy', context.config.trustProxy);
   // A phone polls 600 times a day, so responses carry only the headers that apply to an API.
@@ -51,4 +50,11 @@ export function createApp(
   });
   app.use(handleError);
   return app;
+}
+
+export function createApp(
+  dependencies: AppDependencies,
+  additionalRoutes: Route[] = [],
+): Express {
+  return createAppWithContext(createAppContext(dependencies), additionalRoutes);
 }

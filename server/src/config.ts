@@ -21,9 +21,22 @@ export type AppConfig = {
   trialDays: number;
   supportContact: string | null;
   /** Express's `trust proxy`: a hop count or a list of addresses. */
-  trustProxy: number | string;
+  trustProxy: number | string[];
   rateLimits: RateLimits;
 };
+
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const proxyListSchema = z
+  .string()
+  .transform(text => text.split(',').map(address => address.trim()))
+  .pipe(z.array(proxyAddressSchema));
 
 const environmentSchema = z.object({
   DATA_DIRECTORY: z.string().min(1),
@@ -44,14 +57,7 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUST_PROXY: z
     .union(
-      [
-        z.coerce.number().int().min(0),
-        z
-          .string()
-          .regex(
-            /^((loopback|linklocal|uniquelocal|[\da-f]*[.:][\da-f.:/]+)(, ?|$))+$/,
-          ),
-      ],
+      [z.coerce.number().int().min(0), proxyListSchema],
       'Expected the number of proxies or a list of their addresses',
     )
     .default(0),
@@ -65,8 +71,16 @@ const environmentSchema = z.object({
 export type Environment = z.infer<typeof environmentSchema>;
 
 /** Throws an error that names each missing or invalid variable, without its value. */
-export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
-  const result = environmentSchema.safeParse(variables);
+function parseVariables<Values>(
+  schema: z.ZodType<Values>,
+  variables: NodeJS.ProcessEnv,
+): Values {
+  // A line such as `TRIAL_DAYS=` leaves the variable unset; as a number it would be 0.
+  const result = schema.safeParse(
+    Object.fromEntries(
+      Object.entries(variables).filter(([, value]) => value?.trim()),
+    ),
+  );
   if (!result.success) {
     const lines = result.error.issues.map(
       issue => `${issue.path.join('.')}: ${issue.message}`,
@@ -74,6 +88,18 @@ export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
     throw new Error(`Invalid configuration.\n${lines.join('\n')}`);
   }
   return result.data;
+}
+
+export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  return parseVariables(environmentSchema, variables);
+}
+
+/** The operator's commands need no other variable. */
+export function parseDataDirectory(variables: NodeJS.ProcessEnv): string {
+  return parseVariables(
+    environmentSchema.pick({DATA_DIRECTORY: true}),
+    variables,
+  ).DATA_DIRECTORY;
 }
 
 export function createAppConfig(environment: Environment): AppConfig {

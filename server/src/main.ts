@@ -1,54 +1,73 @@
-import {mkdirSync} from 'node:fs';
-import path from 'node:path';
+import {once} from 'node:events';
+import type {Server} from 'node:http';
 import {pino} from 'pino';
-import {createApp} from './app';
+import {createAppContext, createAppWithContext} from './app';
 import {createAppConfig, parseEnvironment} from './config';
 import {openDatabase} from './db/openDatabase';
 import {generateCode} from './modules/auth/codes';
 import {createSmtpCodeSender} from './modules/auth/codeSender';
-import {createDiskMediaStore} from './modules/media/mediaStore';
+import {
+  createDiskMediaStore,
+  deleteIncompleteFiles,
+} from './modules/media/mediaStore';
+import {
+  assertNoInterruptedRestore,
+  getDataPaths,
+  lockDataDirectory,
+} from './operations/dataDirectory';
+import {reportFatalError} from './reportFatalError';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 // Longer than the app's 60 s poll, so a phone keeps its connection.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
-function main(): void {
+/** Refuses new connections and closes each open one when its request has been answered. */
+function closeServer(server: Server): void {
+  server.close();
+  setInterval(
+    () => server.closeIdleConnections(),
+    IDLE_CHECK_INTERVAL_MS,
+  ).unref();
+  setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
+}
+
+async function main(): Promise<void> {
   const environment = parseEnvironment(process.env);
   const logger = pino({level: environment.LOG_LEVEL});
-  mkdirSync(environment.DATA_DIRECTORY, {recursive: true, mode: 0o700});
-  const db = openDatabase(
-    path.join(environment.DATA_DIRECTORY, 'dinavaravu.sqlite'),
-  );
-  const app = createApp({
+  const unlockDirectory = lockDataDirectory(environment.DATA_DIRECTORY);
+  assertNoInterruptedRestore(environment.DATA_DIRECTORY);
+  const dataPaths = getDataPaths(environment.DATA_DIRECTORY);
+  const db = openDatabase(dataPaths.database);
+  await deleteIncompleteFiles(dataPaths.media);
+  const context = createAppContext({
     config: createAppConfig(environment),
     db,
     logger,
-    mediaStore: createDiskMediaStore(
-      path.join(environment.DATA_DIRECTORY, 'media'),
-    ),
+    mediaStore: createDiskMediaStore(dataPaths.media),
     codeSender: createSmtpCodeSender(environment),
     generateCode,
     getTimeMs: Date.now,
   });
 
-  const server = app.listen(environment.PORT, environment.HOST);
-  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
-  server.on('listening', () =>
-    logger.info({address: server.address()}, 'Server started'),
+  const server = createAppWithContext(context).listen(
+    environment.PORT,
+    environment.HOST,
   );
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  await once(server, 'listening');
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.once(signal, () => {
+      logger.info({signal}, 'Server stopping');
+      closeServer(server);
+    });
+  }
+  logger.info({address: server.address()}, 'Server started');
 
-  const stopServer = (signal: NodeJS.Signals): void => {
-    logger.info({signal}, 'Server stopping');
-    server.close(() => db.$client.close());
-    setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
-  };
-  process.once('SIGTERM', stopServer);
-  process.once('SIGINT', stopServer);
+  await once(server, 'close');
+  context.syncActivity.flushSyncs();
+  db.$client.close();
+  unlockDirectory();
 }
 
-try {
-  main();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+main().catch(reportFatalError);

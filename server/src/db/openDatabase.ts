@@ -1,17 +1,45 @@
 import Sqlite from 'better-sqlite3';
 import {type BetterSQLite3Database, drizzle} from 'drizzle-orm/better-sqlite3';
 import {migrate} from 'drizzle-orm/better-sqlite3/migrator';
+import {readMigrationFiles} from 'drizzle-orm/migrator';
 import {MIGRATIONS_DIRECTORY} from '../paths';
+
+// The driver is synchronous, so every request waits while one waits for the write lock.
+const BUSY_TIMEOUT_MS = 2000;
+const MIGRATION_CONFIG = {migrationsFolder: MIGRATIONS_DIRECTORY};
 
 export type Database = BetterSQLite3Database & {$client: Sqlite.Database};
 
-/** Opens and migrates a database. `source` is a file path, `:memory:` or a serialized database. */
-export function openDatabase(source: string | Buffer): Database {
-  const client = new Sqlite(source);
-  client.pragma('journal_mode = WAL');
+/** Opens a database without migrating it, for a command that runs beside the server. */
+export function connectDatabase(source: string | Buffer): Database {
+  const client = new Sqlite(source, {timeout: BUSY_TIMEOUT_MS});
   // A reopened WAL database defaults to NORMAL, which can lose acknowledged commits in a power cut.
   client.pragma('synchronous = FULL');
-  const db = drizzle({client, casing: 'snake_case'});
-  migrate(db, {migrationsFolder: MIGRATIONS_DIRECTORY});
+  return drizzle({client, casing: 'snake_case'});
+}
+
+export function assertKnownSchema(db: Database): void {
+  const appliedVersion = Number(
+    db.$client
+      .prepare('select max(created_at) from __drizzle_migrations')
+      .pluck()
+      .get(),
+  );
+  const knownVersion = Math.max(
+    ...readMigrationFiles(MIGRATION_CONFIG).map(file => file.folderMillis),
+  );
+  if (appliedVersion > knownVersion) {
+    throw new Error(
+      `The database has schema version ${appliedVersion}, but this server supports at most ${knownVersion}. Run a newer server, or restore a backup made before the upgrade.`,
+    );
+  }
+}
+
+/** Opens and migrates a database. `source` is a file path, `:memory:` or a serialized database. */
+export function openDatabase(source: string | Buffer): Database {
+  const db = connectDatabase(source);
+  db.$client.pragma('journal_mode = WAL');
+  migrate(db, MIGRATION_CONFIG);
+  assertKnownSchema(db);
   return db;
 }

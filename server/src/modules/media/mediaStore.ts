@@ -13,20 +13,34 @@ export interface MediaStore {
   deleteBusinessFiles(businessId: string): Promise<void>;
 }
 
-async function flushDirectory(directory: string): Promise<void> {
+export async function flushDirectory(directory: string): Promise<void> {
   const handle = await open(directory);
   await handle.sync().finally(() => handle.close());
 }
 
+function getTemporaryDirectory(mediaDirectory: string): string {
+  return path.join(mediaDirectory, 'tmp');
+}
+
+/** Deletes the files that a crash left half written. No upload may be in progress. */
+export function deleteIncompleteFiles(mediaDirectory: string): Promise<void> {
+  return rm(getTemporaryDirectory(mediaDirectory), {
+    recursive: true,
+    force: true,
+  });
+}
+
 export function createDiskMediaStore(mediaDirectory: string): MediaStore {
+  const temporaryDirectory = getTemporaryDirectory(mediaDirectory);
   return {
     async writeFile(businessId, fileName, content) {
       const directory = path.join(mediaDirectory, businessId);
-      const createdPath = await mkdir(directory, {recursive: true});
-      if (createdPath) {
-        await flushDirectory(path.dirname(createdPath));
+      if (await mkdir(directory, {recursive: true})) {
+        await flushDirectory(mediaDirectory);
+        await flushDirectory(path.dirname(mediaDirectory));
       }
-      const temporaryPath = path.join(directory, `${randomUUID()}.tmp`);
+      await mkdir(temporaryDirectory, {recursive: true});
+      const temporaryPath = path.join(temporaryDirectory, randomUUID());
       try {
         await writeFile(temporaryPath, content, {flush: true});
         await rename(temporaryPath, path.join(directory, fileName));

@@ -3,7 +3,8 @@ import {LIMITS} from '@dinavaravu/domain';
 import {z} from 'zod';
 import {defineRoute} from '../../http/defineRoute';
 import {idSchema} from '../../http/fields';
-import {PHOTO_SIZES, readPhoto, storePhoto} from './service';
+import {PHOTO_SIZES} from './photoFiles';
+import {readPhoto, storePhoto} from './service';
 
 export const mediaRoutes = [
   defineRoute({

@@ -1,5 +1,3 @@
-import {createHash} from 'node:crypto';
-import {eq} from 'drizzle-orm';
 import type {StaffContext} from '../../context';
 import {customerRepository, mediaRepository} from '../../db/repositories';
 import {customers} from '../../db/schema';
@@ -8,14 +6,27 @@ import {ApiError} from '../../errors';
 import {refreshProofFlags} from '../entries/proofFlags';
 import {isManager} from '../staff/permissions';
 import {assertInScope} from '../sync/scope';
+import {getPhotoFileName, hashPhoto, type PhotoSize} from './photoFiles';
 import {createThumbnail} from './thumbnail';
 
-export const PHOTO_SIZES = ['full', 'thumbnail'] as const;
-type PhotoSize = (typeof PHOTO_SIZES)[number];
+const listCustomersByPhotoKey = customerRepository.prepareLookup(
+  customers.photoKey,
+);
 
-/** Files are named by content, so no upload can overwrite a different photo. */
-function getFileName(sha256: string, size: PhotoSize): string {
-  return `${sha256}.${size}.jpg`;
+/** Throws if `key` names a different photo. */
+function isPhotoStored(
+  context: StaffContext,
+  key: string,
+  sha256: string,
+): boolean {
+  const storedPhoto = mediaRepository.findById(context, key);
+  if (storedPhoto && storedPhoto.sha256 !== sha256) {
+    throw new ApiError(
+      'immutable_conflict',
+      `key ${key} exists with a different file.`,
+    );
+  }
+  return storedPhoto !== undefined;
 }
 
 export async function storePhoto(
@@ -24,29 +35,31 @@ export async function storePhoto(
   jpeg: Buffer,
 ): Promise<void> {
   const {db, mediaStore, business, staff} = context;
+  const sha256 = hashPhoto(jpeg);
   const thumbnail = await createThumbnail(jpeg);
-  const sha256 = createHash('sha256').update(jpeg).digest('hex');
+  if (isPhotoStored(context, key, sha256)) {
+    return;
+  }
   // The files are durable before the row exists, so a crash never leaves a row without them.
-  await mediaStore.writeFile(business.id, getFileName(sha256, 'full'), jpeg);
   await mediaStore.writeFile(
     business.id,
-    getFileName(sha256, 'thumbnail'),
+    getPhotoFileName(sha256, 'full'),
+    jpeg,
+  );
+  await mediaStore.writeFile(
+    business.id,
+    getPhotoFileName(sha256, 'thumbnail'),
     thumbnail,
   );
   runInTransaction(db, () => {
-    const storedPhoto = mediaRepository.findById(context, key);
-    if (!storedPhoto) {
+    // A concurrent request may have stored the key while the files were written.
+    if (!isPhotoStored(context, key, sha256)) {
       mediaRepository.insertRow(context, {
         id: key,
         sha256,
         uploadedBy: staff.id,
       });
       refreshProofFlags(context, key);
-    } else if (storedPhoto.sha256 !== sha256) {
-      throw new ApiError(
-        'immutable_conflict',
-        `key ${key} exists with a different file.`,
-      );
     }
   });
 }
@@ -59,14 +72,11 @@ export function readPhoto(
 ): Promise<Buffer> {
   const photo = mediaRepository.getById(context, key);
   if (!isManager(context.staff) && photo.uploadedBy !== context.staff.id) {
-    const [customer] = customerRepository.listRows(
-      context,
-      eq(customers.photoKey, key),
-    );
+    const [customer] = listCustomersByPhotoKey(context, key);
     assertInScope(context, 'customerIds', customer?.id);
   }
   return context.mediaStore.readFile(
     context.business.id,
-    getFileName(photo.sha256, size),
+    getPhotoFileName(photo.sha256, size),
   );
 }

@@ -9,6 +9,8 @@ const FLUSH_INTERVAL_MS = 60_000;
 export interface SyncActivity {
   recordSync(member: StaffRow, syncedAt: string): void;
   getLastSyncedAt(member: StaffRow): string | null;
+  /** Stores the buffered times. */
+  flushSyncs(): void;
 }
 
 const getStaffKey = (member: StaffRow): string =>
@@ -47,6 +49,7 @@ export function createSyncActivity({
   }
 
   return {
+    flushSyncs,
     recordSync(member, syncedAt) {
       unflushedSyncs.set(getStaffKey(member), {
         businessId: member.businessId,
