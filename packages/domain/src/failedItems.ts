@@ -21,8 +21,8 @@ type IdentifiedRecords = {
 };
 
 /**
- * Returns a day's records as the phone counted them. A failed record that the server has stored
- * since then counts once.
+ * Returns a day's records as the phone counted them. A failed record counts once, also when it is
+ * listed twice or the server has stored it since.
  */
 export function applyFailedItems(
   stored: IdentifiedRecords,
@@ -35,14 +35,15 @@ export function applyFailedItems(
     records: readonly Stored[],
     entityType: MoneyRecordType,
   ): (Stored | FailedItem)[] => {
-    const unstoredItems = failedItems.filter(
-      item =>
-        item.entityType === entityType &&
-        !records.some(({id}) => id === item.id),
+    const recordsById = new Map<string, Stored | FailedItem>(
+      records.map(record => [record.id, record]),
     );
-    return [...records, ...unstoredItems].filter(
-      ({id}) => !voidedIds.includes(id),
-    );
+    for (const item of failedItems) {
+      if (item.entityType === entityType && !recordsById.has(item.id)) {
+        recordsById.set(item.id, item);
+      }
+    }
+    return [...recordsById.values()].filter(({id}) => !voidedIds.includes(id));
   };
   return {
     entries: mergeRecords(stored.entries, 'entry'),

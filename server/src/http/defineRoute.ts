@@ -48,6 +48,8 @@ type RouteOptions = {
    * `Idempotency-Key` and run in one transaction. Its handler must be synchronous.
    */
   isCommand?: boolean;
+  /** Leaves the subscription check of a command to its handler. */
+  isAllowedWhileLapsed?: boolean;
   /** Marks a field record: run in one transaction and, if refused, written to the audit log as this. */
   refusalAudit?: Pick<AuditLogRow, 'entityType' | 'action'>;
   /** Makes the request multipart, with one `file` beside the fields of `body`. */

@@ -10,11 +10,26 @@ import type {AppContext, RequestContext} from '../context';
 import {runInTransaction} from '../db/transaction';
 import {ApiError} from '../errors';
 import {auditRefusal} from '../modules/audit/service';
+import {assertNotLapsed} from '../modules/subscription/service';
 import {authorizeRequest, isStaffContext} from './authorizeRequest';
 import type {FileResponse, Route, UploadedFile} from './defineRoute';
 import {runCommand} from './runCommand';
 
 const MAX_JSON_BYTES = 1024 * 1024;
+const MAX_JSON_DEPTH = 16;
+
+/** The audit log serializes a refused body, and deep nesting overflows the stack of `JSON.stringify`. */
+function assertShallowBody(value: unknown, depth = 0): void {
+  if (depth > MAX_JSON_DEPTH) {
+    throw new ApiError(
+      'invalid_request',
+      `body is nested more than ${MAX_JSON_DEPTH} levels deep.`,
+    );
+  }
+  if (typeof value === 'object' && value !== null) {
+    Object.values(value).forEach(child => assertShallowBody(child, depth + 1));
+  }
+}
 
 function parseInput(schema: z.ZodObject | undefined, input: unknown): unknown {
   const result = schema?.safeParse(input);
@@ -53,13 +68,17 @@ function runRoute(
 
   if (route.isCommand && isStaffContext(context)) {
     const key = request.get('Idempotency-Key');
-    return runCommand(
-      context,
-      key && `${request.method} ${request.path} ${key}`,
-      callHandler,
-    );
+    const requestKey = key && `${request.method} ${request.path} ${key}`;
+    // The key is checked first: a command that ran before a lapse is not reported as refused.
+    return runCommand(context, requestKey, () => {
+      if (!route.isAllowedWhileLapsed) {
+        assertNotLapsed(context);
+      }
+      return callHandler();
+    });
   }
   if (route.refusalAudit && isStaffContext(context)) {
+    assertShallowBody(request.body);
     const event = {
       ...route.refusalAudit,
       entityId: String(request.params.id),

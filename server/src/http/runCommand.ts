@@ -2,7 +2,6 @@ import {and, eq} from 'drizzle-orm';
 import type {StaffContext} from '../context';
 import {idempotencyKeys} from '../db/schema';
 import {runInTransaction} from '../db/transaction';
-import {assertNotLapsed} from '../modules/subscription/service';
 
 function findStoredResponse(
   {db, business, staff}: StaffContext,
@@ -29,13 +28,11 @@ export function runCommand(
 ): unknown {
   const {db, business, staff, now} = context;
   return runInTransaction(db, () => {
-    // The key is checked first: a command that ran before a lapse is not reported as refused.
     const storedResponse =
       requestKey && findStoredResponse(context, requestKey);
     if (storedResponse) {
       return storedResponse;
     }
-    assertNotLapsed(context);
     const response = command();
     if (requestKey) {
       db.insert(idempotencyKeys)

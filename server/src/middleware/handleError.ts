@@ -1,8 +1,9 @@
 import type {ErrorRequestHandler} from 'express';
 import {ApiError, ERROR_STATUSES} from '../errors';
 
+// A phone retries a 503 without limit, but marks a record as failed after five 500s.
 const STORAGE_ERROR_CODE_PATTERN =
-  /^(SQLITE_(BUSY|LOCKED|FULL|IOERR)|ENOSPC|EDQUOT)/;
+  /^(SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN)|ENOSPC|EDQUOT|EROFS|EIO|EMFILE)/;
 
 function toApiError(error: {code?: unknown; status?: number}): ApiError {
   if (error instanceof ApiError) {

@@ -1,11 +1,20 @@
-import type {Express, RequestHandler} from 'express';
-import {type Options, rateLimit} from 'express-rate-limit';
+import type {Express, Request, RequestHandler} from 'express';
+import {
+  type AugmentedRequest,
+  type Options,
+  rateLimit,
+} from 'express-rate-limit';
 import type {RateLimits} from '../config';
 import {ApiError} from '../errors';
 
 const MINUTE_MS = 60 * 1000;
 const HOUR_MS = 60 * MINUTE_MS;
 const MAX_AUTHORIZATION_LENGTH = 64;
+
+function getSecondsUntilReset(request: Request): number | undefined {
+  const resetTime = (request as AugmentedRequest).rateLimit?.resetTime;
+  return resetTime && Math.ceil((resetTime.getTime() - Date.now()) / 1000);
+}
 
 /** Counts per client address unless `options` has a `keyGenerator`. */
 function createLimiter(
@@ -18,10 +27,10 @@ function createLimiter(
     limit,
     windowMs,
     legacyHeaders: false,
-    handler: (_request, _response, next) =>
+    handler: (request, _response, next) =>
       next(
         new ApiError('rate_limited', message, {
-          retryAfterSeconds: windowMs / 1000,
+          retryAfterSeconds: getSecondsUntilReset(request),
         }),
       ),
     ...options,

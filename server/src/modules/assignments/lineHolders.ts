@@ -1,6 +1,9 @@
+import {buildAssignmentId, resolveLineAgentId} from '@dinavaravu/domain';
 import {and, eq} from 'drizzle-orm';
 import type {StaffContext} from '../../context';
-import {lineHolders, type LineRow} from '../../db/schema';
+import {assignmentRepository, lineRepository} from '../../db/repositories';
+import {type CustomerRow, lineHolders, type LineRow} from '../../db/schema';
+import {listEarlierVersions} from '../audit/history';
 import {findLineAgentId} from './queries';
 
 /** Remembers the line's current agent for `date`, so that a later change does not flag their entries. */
@@ -19,8 +22,24 @@ export function recordLineHolder(
   }
 }
 
+/** Covers defaults that changed on a later date, while the caller's day was still on their phone. */
+function wasDefaultAgent(
+  context: StaffContext,
+  line: LineRow,
+  date: string,
+): boolean {
+  const assignment = assignmentRepository.findById(
+    context,
+    buildAssignmentId(date, line.id),
+  );
+  return listEarlierVersions(context, 'line', line, date).some(
+    version =>
+      resolveLineAgentId(version, assignment, date) === context.staff.id,
+  );
+}
+
 /** Tests whether `line` was the caller's at some time on `date`. */
-export function hasHeldLine(
+function hasHeldLine(
   context: StaffContext,
   line: LineRow,
   date: string,
@@ -40,5 +59,19 @@ export function hasHeldLine(
       ),
     )
     .get();
-  return holder !== undefined;
+  return holder !== undefined || wasDefaultAgent(context, line, date);
+}
+
+/** Tests whether `customer` was on the caller's route at some time on `date`, also if moved since. */
+export function wasOnRoute(
+  context: StaffContext,
+  customer: CustomerRow,
+  date: string,
+): boolean {
+  const isOnHeldLine = ({lineId}: CustomerRow): boolean =>
+    hasHeldLine(context, lineRepository.getById(context, lineId), date);
+  return (
+    isOnHeldLine(customer) ||
+    listEarlierVersions(context, 'customer', customer, date).some(isOnHeldLine)
+  );
 }

@@ -17,6 +17,11 @@ export function putAssignments(
   input: AssignmentsInput,
 ): void {
   for (const {lineId, agentId} of input.assignments) {
+    const id = buildAssignmentId(date, lineId);
+    const assignment = assignmentRepository.findById(context, id);
+    if (assignment?.agentId === agentId) {
+      continue;
+    }
     recordLineHolder(
       context,
       lineRepository.getUndeletedById(context, lineId),
@@ -25,18 +30,11 @@ export function putAssignments(
     if (agentId) {
       assertAssignable(context, agentId);
     }
-    const values = {
-      id: buildAssignmentId(date, lineId),
-      date,
-      lineId,
-      agentId,
-      assignedBy: context.staff.id,
-    };
-    const assignment = assignmentRepository.findById(context, values.id);
-    if (!assignment) {
-      assignmentWriter.createRow(context, values);
-    } else if (assignment.agentId !== agentId) {
+    const values = {id, date, lineId, agentId, assignedBy: context.staff.id};
+    if (assignment) {
       assignmentWriter.changeRow(context, assignment, values);
+    } else {
+      assignmentWriter.createRow(context, values);
     }
   }
 }

@@ -16,12 +16,16 @@ type SmtpSettings = Pick<
 >;
 
 /** Delivers codes through an email-to-SMS gateway. */
-export function createSmtpCodeSender(settings: SmtpSettings): CodeSender {
+export function createSmtpCodeSender(
+  settings: SmtpSettings,
+  timeoutMs = SMTP_TIMEOUT_MS,
+): CodeSender {
   const transport = createTransport({
     url: settings.SMTP_URL,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    dnsTimeout: timeoutMs,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   });
   return {
     async sendCode(phone, code) {

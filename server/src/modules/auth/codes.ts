@@ -56,6 +56,18 @@ function getSecondsUntilNextSend(
   return Math.max(0, Math.ceil((nextSendMs - Date.parse(context.now)) / 1000));
 }
 
+/** An outage of the relay must not use up the day's sends, nor allow more attempts than they do. */
+function cancelUnsentCode(context: RequestContext, phone: string): void {
+  const row = findCodeRow(context, phone);
+  if (row?.sentAt === context.now && row.attemptCount === 0) {
+    saveCodeRow(context, {
+      ...row,
+      codeHash: null,
+      sendCount: row.sendCount - 1,
+    });
+  }
+}
+
 export async function sendSignInCode(
   context: RequestContext,
   phone: string,
@@ -87,6 +99,7 @@ export async function sendSignInCode(
   try {
     await context.codeSender.sendCode(phone, code);
   } catch (error) {
+    cancelUnsentCode(context, phone);
     // An SMTP error message can quote the recipient, so only its code is reported.
     const cause =
       error instanceof Error && 'code' in error ? error.code : 'unknown';

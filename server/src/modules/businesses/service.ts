@@ -6,6 +6,7 @@ import {
 } from '@dinavaravu/domain';
 import {and, eq} from 'drizzle-orm';
 import type {AccountContext, StaffContext} from '../../context';
+import {pickChanges} from '../../db/changes';
 import {staffRepository} from '../../db/repositories';
 import {
   authUsers,
@@ -43,10 +44,39 @@ export function updateBusiness(
     .get();
 }
 
+type CreatedBusiness = Binding & {business: Business};
+
+/** Recognizes the retry of a request whose response was lost: the token owns a business of that name. */
+function findCreatedBusiness(
+  context: AccountContext,
+  name: string,
+): CreatedBusiness | undefined {
+  const {businessId, staffId, agentCode} = context.token;
+  if (!businessId || !staffId || !agentCode) {
+    return undefined;
+  }
+  const business = context.db
+    .select()
+    .from(businesses)
+    .where(eq(businesses.id, businessId))
+    .get();
+  if (business?.name !== name) {
+    return undefined;
+  }
+  const staff = staffRepository.getById({...context, business}, staffId);
+  return staff.role === 'owner'
+    ? {business: describeBusiness(business, context.today), staff, agentCode}
+    : undefined;
+}
+
 export function createBusiness(
   context: AccountContext,
   input: BusinessInput,
-): Binding & {business: Business} {
+): CreatedBusiness {
+  const createdBusiness = findCreatedBusiness(context, input.name);
+  if (createdBusiness) {
+    return createdBusiness;
+  }
   const {db, token, now, today, config} = context;
   const business = db
     .insert(businesses)
@@ -98,7 +128,11 @@ export function patchBusiness(
   context: StaffContext,
   patch: BusinessPatch,
 ): Business {
-  const {isAppliedToRunningLoans, ...changes} = patch;
+  const {isAppliedToRunningLoans, ...values} = patch;
+  const changes = pickChanges(context.business, values);
+  if (Object.keys(changes).length === 0 && !isAppliedToRunningLoans) {
+    return describeBusiness(context.business, context.today);
+  }
   const business = updateBusiness(context, changes);
   if (isAppliedToRunningLoans) {
     context.db

@@ -7,6 +7,7 @@ import {
 import type {StaffContext} from '../../context';
 import {customerRepository, lineRepository} from '../../db/repositories';
 import {type CustomerRow, customers} from '../../db/schema';
+import {ApiError} from '../../errors';
 import {createAuditedWriter} from '../audit/auditedWriter';
 import {listCustomerLoans} from '../loanAccounts/queries';
 import {deleteLoanAccount} from '../loanAccounts/service';
@@ -41,6 +42,12 @@ function reserveRouteOrder(
   return routeOrder;
 }
 
+function assertCompletePin({lat, lng}: Partial<CustomerInput>): void {
+  if ((typeof lat === 'number') !== (typeof lng === 'number')) {
+    throw new ApiError('invalid_request', 'lat and lng must be set together.');
+  }
+}
+
 export function readCustomer(context: StaffContext, id: string): CustomerRow {
   assertInScope(context, 'customerIds', id);
   return customerRepository.getById(context, id);
@@ -52,6 +59,7 @@ export function patchCustomer(
   patch: Partial<CustomerInput>,
 ): CustomerRow {
   const customer = customerRepository.getUndeletedById(context, id);
+  assertCompletePin({...customer, ...patch});
   const lineId = patch.lineId ?? customer.lineId;
   const isMoved = lineId !== customer.lineId || patch.routeOrder !== undefined;
   const routeOrder = isMoved
@@ -68,6 +76,7 @@ export function putCustomer(
   if (customerRepository.findById(context, id)) {
     return patchCustomer(context, id, input);
   }
+  assertCompletePin(input);
   const routeOrder = reserveRouteOrder(
     context,
     id,

@@ -7,14 +7,14 @@ import {
   parseReceiptNumber,
 } from '@dinavaravu/domain';
 import type {StaffContext} from '../../context';
-import {entryRepository, lineRepository} from '../../db/repositories';
+import {entryRepository} from '../../db/repositories';
 import {
   type CustomerRow,
   type DaySessionRow,
   entries,
   type LoanAccountRow,
 } from '../../db/schema';
-import {hasHeldLine} from '../assignments/lineHolders';
+import {wasOnRoute} from '../assignments/lineHolders';
 import {evaluateProofFlags} from './proofFlags';
 import {isReceiptNumberUsed} from './receiptQueries';
 import type {EntryInput} from './schemas';
@@ -39,13 +39,12 @@ export function listEntryFlags(
   const sameReferenceEntries = entry.upiRef
     ? listByUpiReference(context, entry.upiRef)
     : [];
-  const line = lineRepository.getById(context, customer.lineId);
 
   const conditions: Record<EntryFlag, boolean> = {
     no_location: position === null,
     overpaid:
       entry.amount > 0 && loan.paidAmount + entry.amount > loan.totalPayable,
-    not_assigned: !hasHeldLine(context, line, session.date),
+    not_assigned: !wasOnRoute(context, customer, session.date),
     deleted_loan: loan.deletedAt !== null,
     after_submission: session.status !== 'open',
     after_deactivation: !context.staff.active,

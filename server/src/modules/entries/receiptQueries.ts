@@ -22,7 +22,9 @@ const getLastSequenceQuery = prepareOnce(db =>
   db
     .select({lastSequence: max(entries.receiptSequence)})
     .from(entries)
-    .where(matchPlaceholders(entries.businessId, entries.agentCode))
+    .where(
+      matchPlaceholders(entries.businessId, entries.agentCode, entries.agentId),
+    )
     .prepare(),
 );
 
@@ -39,16 +41,18 @@ export function isReceiptNumberUsed(
   );
 }
 
-/** Returns the highest receipt sequence stored under the caller's agent code, or 0. */
+/** Returns the highest receipt sequence that the caller stored under their agent code, or 0. */
 export function getLastReceiptSequence({
   db,
   business,
+  staff,
   token,
 }: StaffContext): number {
   return (
     getLastSequenceQuery(db).get({
       businessId: business.id,
       agentCode: token.agentCode,
+      agentId: staff.id,
     })?.lastSequence ?? 0
   );
 }

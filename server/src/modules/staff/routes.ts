@@ -1,6 +1,5 @@
 import {isDeepStrictEqual} from 'node:util';
 import {staffRepository} from '../../db/repositories';
-import {runInTransaction} from '../../db/transaction';
 import {defineRoute} from '../../http/defineRoute';
 import {idParamsSchema} from '../../http/fields';
 import {assertNotLapsed} from '../subscription/service';
@@ -41,14 +40,14 @@ export const staffRoutes = [
     summary:
       'Edit, deactivate or reactivate a staff member. Deactivation also works while lapsed.',
     access: 'owner',
+    isCommand: true,
+    isAllowedWhileLapsed: true,
     body: staffPatchSchema,
     handleRequest({context, params, body}) {
       if (!isDeepStrictEqual(body, {active: false})) {
         assertNotLapsed(context);
       }
-      return runInTransaction(context.db, () =>
-        patchStaff(context, params.id, body),
-      );
+      return patchStaff(context, params.id, body);
     },
   }),
 ];

@@ -51,6 +51,12 @@ export function patchStaff(
   patch: StaffPatch,
 ): StaffRow {
   const member = staffRepository.getById(context, id);
+  if (patch.active && !(patch.phone ?? member.phone)) {
+    throw new ApiError(
+      'invalid_phone',
+      `Staff member ${id} deleted their account, so reactivation requires phone.`,
+    );
+  }
   const values: Partial<StaffRow> = {...patch};
   if (patch.phone && patch.phone !== member.phone) {
     values.authUserId = claimPhone(context, patch.phone);

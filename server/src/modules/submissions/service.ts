@@ -28,12 +28,14 @@ export function putSubmission(
   if (isForAbsentAgent) {
     assertActive(context.staff);
     assertManager(context.staff);
-    assertNotLapsed(context);
   }
   const storedSubmission = submissionRepository.findById(context, id);
   if (storedSubmission) {
     assertSameContent(submissionInputSchema, storedSubmission, input);
     return storedSubmission;
+  }
+  if (isForAbsentAgent) {
+    assertNotLapsed(context);
   }
   if (isForAbsentAgent && session.status !== 'open') {
     throw new ApiError(

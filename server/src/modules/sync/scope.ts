@@ -65,15 +65,23 @@ export function getScope(context: StaffContext): Scope {
   };
 }
 
+function hashKeys(keys: string[], length: number): string {
+  return createHash('sha256')
+    .update(keys.join())
+    .digest('base64url')
+    .slice(0, length);
+}
+
+export function hashStaff({staff}: StaffContext): string {
+  return hashKeys([staff.businessId, staff.id], 6);
+}
+
 export function hashScope(context: StaffContext, scope: Scope): string {
   const agentKeys = scope.isWholeBusiness
     ? []
     : [...listRouteDates(context), ...scope.lineIds, ...scope.customerIds];
   const keys = [...scope.daySessionIds, ...agentKeys].sort();
-  return createHash('sha256')
-    .update(`${context.staff.role}:${keys.join()}`)
-    .digest('base64url')
-    .slice(0, 11);
+  return hashKeys([context.staff.role, ...keys], 11);
 }
 
 /** Guards a read: a record outside the caller's scope is reported as unknown. */

@@ -1,4 +1,4 @@
-import {and, desc, eq, inArray, isNull, notLike, sql} from 'drizzle-orm';
+import {and, desc, eq, inArray, isNull, lte, notLike, sql} from 'drizzle-orm';
 import type {StaffContext} from '../../context';
 import {customers, daySessions, entries} from '../../db/schema';
 import {matchPlaceholders, prepareOnce} from '../../db/statements';
@@ -22,7 +22,13 @@ const getLatestSessionQuery = prepareOnce(db =>
   db
     .select({id: daySessions.id})
     .from(daySessions)
-    .where(matchPlaceholders(daySessions.businessId, daySessions.agentId))
+    .where(
+      and(
+        matchPlaceholders(daySessions.businessId, daySessions.agentId),
+        // A session that a wrong clock dated in the future must not hide today's.
+        lte(daySessions.date, sql.placeholder('today')),
+      ),
+    )
     .orderBy(desc(daySessions.date))
     .prepare(),
 );
@@ -75,10 +81,12 @@ export function findLatestSessionId({
   db,
   business,
   staff,
+  today,
 }: StaffContext): string | undefined {
   return getLatestSessionQuery(db).get({
     businessId: business.id,
     agentId: staff.id,
+    today,
   })?.id;
 }
 

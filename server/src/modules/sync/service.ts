@@ -4,17 +4,19 @@ import {getLastReceiptSequence} from '../entries/receiptQueries';
 import {readCollections} from './collections';
 import {type Cursor, decodeCursor, encodeCursor} from './cursor';
 import type {Collections, Pull} from './schemas';
-import {getScope, hashScope} from './scope';
+import {getScope, hashScope, hashStaff} from './scope';
 
-/** Returns the cursor if it was issued by this database today. */
+/** Returns the cursor if it was issued to the caller by this database today. */
 function findCurrentCursor(
-  {serverEpoch, today, business}: StaffContext,
+  context: StaffContext,
   since?: string,
 ): Cursor | null {
+  const {serverEpoch, today, business} = context;
   const cursor = decodeCursor(since);
   const isCurrent =
     cursor?.epoch === serverEpoch &&
     cursor.date === today &&
+    cursor.staffHash === hashStaff(context) &&
     cursor.sequence <= business.changeSequence;
   return isCurrent ? cursor : null;
 }
@@ -51,6 +53,7 @@ export function pullChanges(context: StaffContext, since?: string): Pull {
       epoch: serverEpoch,
       sequence: business.changeSequence,
       date: today,
+      staffHash: hashStaff(context),
       scopeHash,
     }),
     serverEpoch,
