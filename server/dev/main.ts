@@ -5,10 +5,12 @@ import {seedDemoBusiness} from './demo/seedDemoBusiness';
 import {SIGN_IN_CODE, TEST_PHONES} from './testLogins';
 
 const port = Number(process.env.API_PORT ?? 3000);
+// An iPhone connects over Wi-Fi, which requires HOST=0.0.0.0.
+const host = process.env.HOST ?? '127.0.0.1';
 const dependencies = createDevDependencies();
 
 await seedDemoBusiness(dependencies);
-await once(createDevApp(dependencies).listen(port, '127.0.0.1'), 'listening');
+await once(createDevApp(dependencies).listen(port, host), 'listening');
 
 console.log(`API: http://localhost:${port}`);
 for (const [role, phone] of Object.entries(TEST_PHONES)) {
