@@ -4,16 +4,20 @@ import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
-import {ErrorBoundary, SplashView, ToastHost} from './src/components/ui';
+import {ErrorBoundary, ToastHost} from './src/components/ui';
+import {createAuthController} from './src/features/auth/createAuthController';
+import {AuthContext} from './src/features/auth/useAuth';
 import {ServicesContext} from './src/hooks/useServices';
 import {createI18n} from './src/locales/i18n';
+import {RootNavigator} from './src/navigation/RootNavigator';
 import type {Services} from './src/services/types';
 import {paperTheme} from './src/theme/paperTheme';
 
 type Props = {services: Services};
 
 export const App: FC<Props> = ({services}) => {
-  const [i18n] = useState(() => createI18n('en'));
+  const [i18n] = useState(() => createI18n('ta'));
+  const [auth] = useState(() => createAuthController(services));
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
@@ -22,7 +26,9 @@ export const App: FC<Props> = ({services}) => {
             <PaperProvider theme={paperTheme}>
               <StatusBar barStyle="dark-content" />
               <ErrorBoundary>
-                <SplashView />
+                <AuthContext value={auth}>
+                  <RootNavigator />
+                </AuthContext>
               </ErrorBoundary>
               <ToastHost />
             </PaperProvider>

@@ -1,5 +1,6 @@
 import type {ClockService} from '../../src/services/clock';
 import type {Services} from '../../src/services/types';
+import {createFakeBilling} from '../fakes/billing';
 import {createFakeCamera} from '../fakes/camera';
 import {createFakeDocuments} from '../fakes/documents';
 import type {FakeDevice} from '../fakes/fakeDevice';
@@ -44,10 +45,6 @@ export async function createPreviewServices(
     share: createFakeShare(device, showSharedItem),
     storage: createFakeStorage(backingMap, device),
     tokens: createFakeTokens(backingMap),
-    createBilling: () => ({
-      getStatus: async () => 'trial',
-      purchase: async () => 'requested',
-      restore: async () => 'trial',
-    }),
+    createBilling: createFakeBilling,
   };
 }

@@ -1,0 +1,49 @@
+import {NavigationContainer} from '@react-navigation/native';
+import type {FC} from 'react';
+import {SplashView} from '../components/ui';
+import {useAuthState} from '../features/auth/useAuth';
+import {useLaunch} from '../features/auth/useLaunch';
+import {selectCurrentStaff} from '../features/records/cacheSelectors';
+import {selectHasCache} from '../features/sync/selectors';
+import {WorkspaceProvider} from '../features/workspace/WorkspaceProvider';
+import {FirstSyncScreen} from '../screens/Auth/FirstSyncScreen';
+import {useAppSelector} from '../store/hooks';
+import {AgentNavigator} from './AgentNavigator';
+import {AuthNavigator} from './AuthNavigator';
+import {ManagerNavigator} from './ManagerNavigator';
+
+const RoleNavigator: FC = () => {
+  const role = useAppSelector(state =>
+    selectHasCache(state) ? selectCurrentStaff(state).role : null,
+  );
+  if (role === null) {
+    return <FirstSyncScreen />;
+  }
+  return (
+    <NavigationContainer key={role}>
+      {role === 'agent' ? (
+        <AgentNavigator />
+      ) : (
+        <ManagerNavigator isOwner={role === 'owner'} />
+      )}
+    </NavigationContainer>
+  );
+};
+
+export const RootNavigator: FC = () => {
+  const {isLaunched, hasLanguage} = useLaunch();
+  const authState = useAuthState();
+
+  if (!isLaunched) {
+    return <SplashView />;
+  }
+  return authState.status === 'signedIn' ? (
+    <WorkspaceProvider workspace={authState.workspace}>
+      <RoleNavigator />
+    </WorkspaceProvider>
+  ) : (
+    <NavigationContainer>
+      <AuthNavigator hasLanguage={hasLanguage} />
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,13 @@
+import {PrivacyScreen} from '../../screens/Settings/PrivacyScreen';
+import {SyncScreen} from '../../screens/Settings/SyncScreen';
+import type {ScreenGroup} from '../types';
+
+export type SettingsParamList = {
+  Sync: undefined;
+  Privacy: undefined;
+};
+
+export const settingsScreens: ScreenGroup<keyof SettingsParamList> = {
+  Sync: SyncScreen,
+  Privacy: PrivacyScreen,
+};

@@ -1,0 +1,102 @@
+import {useFormik} from 'formik';
+import LogIn from 'lucide-react-native/icons/log-in';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {object, string} from 'yup';
+import {AuthFooter} from '../../components/Auth/AuthFooter';
+import {AuthLayout} from '../../components/Auth/AuthLayout';
+import {Button, CodeField, Row, showToast, Text} from '../../components/ui';
+import {useSignIn} from '../../features/auth/useSignIn';
+import {useSignInErrorMessage} from '../../features/auth/useSignInErrorMessage';
+import {useCountdown} from '../../hooks/useCountdown';
+import type {AuthScreenProps} from '../../navigation/types';
+import {formatPhone} from '../../utils/phone';
+
+const validationSchema = object({
+  code: string()
+    .required('auth.codeIncomplete')
+    .length(6, 'auth.codeIncomplete'),
+});
+
+const formatCountdown = (seconds: number): string =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+
+export const CodeScreen: FC<AuthScreenProps<'Code'>> = ({
+  navigation,
+  route,
+}) => {
+  const {phone, resendAfterSeconds} = route.params;
+  const {t} = useTranslation();
+  const {sendCode, verifyCode} = useSignIn();
+  const getErrorMessage = useSignInErrorMessage();
+  const {remainingSeconds, restartCountdown} = useCountdown(resendAfterSeconds);
+
+  const form = useFormik({
+    initialValues: {code: ''},
+    validationSchema,
+    validateOnChange: false,
+    async onSubmit({code}, {setFieldError}) {
+      try {
+        const account = await verifyCode(phone, code);
+        if (account) {
+          navigation.replace(
+            account.memberships.length > 0
+              ? 'ChooseBusiness'
+              : 'CreateBusiness',
+            account,
+          );
+        }
+      } catch (error) {
+        setFieldError('code', getErrorMessage(error));
+      }
+    },
+  });
+
+  const resendCode = async (): Promise<void> => {
+    try {
+      restartCountdown(await sendCode(phone));
+      form.resetForm({values: {code: ''}});
+      showToast(t('auth.codeResent'));
+    } catch (error) {
+      form.setFieldError('code', getErrorMessage(error));
+    }
+  };
+
+  return (
+    <AuthLayout
+      title={t('auth.enterCode')}
+      subtitle={t('auth.codeSentTo', {phone: formatPhone(phone)})}
+      footer={<AuthFooter />}>
+      <CodeField
+        label={t('auth.code')}
+        value={form.values.code}
+        error={form.errors.code}
+        onChangeText={code => form.resetForm({values: {code}})}
+      />
+      <Button
+        icon={LogIn}
+        label={t('auth.signIn')}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <Row justify="space-between" isWrapping>
+        <Button
+          variant="link"
+          label={t('auth.changeNumber')}
+          onPress={navigation.goBack}
+        />
+        {remainingSeconds > 0 ? (
+          <Text>
+            {t('auth.resendIn', {time: formatCountdown(remainingSeconds)})}
+          </Text>
+        ) : (
+          <Button
+            variant="link"
+            label={t('auth.resendCode')}
+            onPress={resendCode}
+          />
+        )}
+      </Row>
+    </AuthLayout>
+  );
+};

@@ -1,0 +1,4 @@
+import type {FC} from 'react';
+import {Screen} from '../../components/ui';
+
+export const CustomerFormScreen: FC = () => <Screen />;
