@@ -1,10 +1,10 @@
 import {once} from 'node:events';
 import {getBusinessDate} from '@dinavaravu/domain';
 import {pino} from 'pino';
-import request from 'supertest';
 import {createDevDependencies} from '../../dev/createDevDependencies';
 import {SIGN_IN_CODE} from '../../dev/testLogins';
 import {createApp} from '../../src/app';
+import {createHttpClient} from './httpClient';
 
 /** A Friday. */
 export const TODAY = '2027-01-08';
@@ -23,21 +23,7 @@ export async function listenOnLoopback(overrides = {}, buildApp = createApp) {
   const listener = buildApp(dependencies).listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
-  /** Returns `get`, `put`, `post`, `patch` and `delete`, each taking a path and a JSON body. */
-  function createClient(token) {
-    const headers = token ? {Authorization: `Bearer ${token}`} : {};
-    return Object.fromEntries(
-      ['get', 'put', 'post', 'patch', 'delete'].map(method => [
-        method,
-        (path, body) => {
-          const pendingRequest = request(listener)[method](path).set(headers);
-          return body === undefined
-            ? pendingRequest
-            : pendingRequest.send(body);
-        },
-      ]),
-    );
-  }
+  const createClient = token => createHttpClient(() => listener, token);
   const anonymous = createClient();
 
   return {

@@ -1,4 +1,5 @@
 import {ADJUSTMENT_KINDS, SCHEDULE_TYPES} from '@dinavaravu/domain';
+import {sql} from 'drizzle-orm';
 import {
   index,
   integer,
@@ -45,6 +46,9 @@ export const customers = sqliteTable(
       table.deletedAt,
       table.id,
     ),
+    index('customers_photo')
+      .on(table.businessId, table.photoKey)
+      .where(sql`photo_key is not null`),
     index('customers_change').on(table.businessId, table.changeSequence),
   ],
 );

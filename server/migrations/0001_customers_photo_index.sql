@@ -1,0 +1,1 @@
+CREATE INDEX `customers_photo` ON `customers` (`business_id`,`photo_key`) WHERE photo_key is not null;

@@ -1,0 +1,69 @@
+import {randomUUID} from 'node:crypto';
+import Sqlite from 'better-sqlite3';
+import {drizzle} from 'drizzle-orm/better-sqlite3';
+import {expect, test} from 'vitest';
+import {openDatabase} from '../../src/db/openDatabase';
+import {UPI_PAYMENT} from '../support/entryValues';
+import {createOpenDay} from '../support/openDay';
+import {addPhoto} from '../support/photos';
+import {pullChanges} from '../support/responses';
+import {startTestServer} from '../support/testServer';
+
+const SMALL_TABLE_PATTERN = /^(SCAN|SEARCH) (staff|lines|json_each)\b/;
+const WHOLE_BUSINESS_PATTERN = /^SCAN |\(business_id=\?\)$/;
+
+const REQUESTS = {
+  'an entry': ({addEntry, photoKey}) =>
+    addEntry({...UPI_PAYMENT, proofKey: photoKey, receiptNo: 'SLF-A03-000001'}),
+  'an unassigned entry': ({head, openDay, addEntry}) =>
+    openDay({}, head).then(() => addEntry({}, head)),
+  'a refused entry': ({agent}) =>
+    agent.put(`/entries/${randomUUID()}`, {}).expect(400),
+  'a void': ({entry, voidEntry}) => voidEntry(entry.id),
+  'a close and its review': ({submitDay, reviewDay}) =>
+    submitDay().then(() => reviewDay()),
+  'an upload': ({agent}) => addPhoto(agent),
+  "a customer's photo": ({agent, photoKey}) =>
+    agent.get(`/media/${photoKey}`).expect(200),
+  "an agent's full pull": ({agent}) => pullChanges(agent),
+  "an agent's incremental pull": ({agent, agentCursor}) =>
+    pullChanges(agent, agentCursor),
+  "a head's incremental pull": ({head, headCursor}) =>
+    pullChanges(head, headCursor),
+};
+
+test.each(Object.entries(REQUESTS))(
+  '%s reads no growing table in full',
+  async (_name, sendRequest) => {
+    const statements = [];
+    const client = new Sqlite(openDatabase(':memory:').$client.serialize(), {
+      verbose: statement => statements.push(statement),
+    });
+    const fixture = await createOpenDay(
+      await startTestServer({db: drizzle({client, casing: 'snake_case'})}),
+    );
+    const {photoKey} = await fixture.addCustomer({
+      photoKey: await addPhoto(fixture.head),
+    });
+    const {cursor: agentCursor} = await pullChanges(fixture.agent);
+    const {cursor: headCursor} = await pullChanges(fixture.head);
+    const entry = await fixture.addEntry();
+    statements.length = 0;
+
+    await sendRequest({...fixture, entry, photoKey, agentCursor, headCursor});
+
+    const planSteps = statements
+      .filter(statement => /^(select|update|delete)/.test(statement))
+      .flatMap(statement =>
+        client.prepare(`explain query plan ${statement}`).all(),
+      )
+      .map(step => step.detail);
+    expect(planSteps).not.toEqual([]);
+    expect(
+      planSteps.filter(
+        step =>
+          WHOLE_BUSINESS_PATTERN.test(step) && !SMALL_TABLE_PATTERN.test(step),
+      ),
+    ).toEqual([]);
+  },
+);
