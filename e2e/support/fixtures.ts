@@ -6,18 +6,20 @@ import {
   START_TIME_MS,
 } from '../../server/test/support/loopbackServer';
 import {launchApp} from './app';
+import {createDemoStorage, DEMO_TIME_MS} from './demoStorage';
 
 export {expect};
 
 export const test = base.extend({
-  /** The server's clock starts here and runs. The app follows it through its clock offset. */
-  startTimeMs: [START_TIME_MS, {option: true}],
+  /** Starts the server with the demo business, in the afternoon. */
+  hasDemoData: [false, {option: true}],
 
-  /** The real server on its own empty database. */
-  async server({startTimeMs}, provideFixture) {
-    const offsetMs = startTimeMs - Date.now();
+  /** The real server on its own database. Its clock runs from a fixed time, which the app follows. */
+  async server({hasDemoData}, provideFixture) {
+    const storage = hasDemoData ? await createDemoStorage() : {};
+    const offsetMs = (hasDemoData ? DEMO_TIME_MS : START_TIME_MS) - Date.now();
     const server = await listenOnLoopback(
-      {getTimeMs: () => Date.now() + offsetMs},
+      {...storage, getTimeMs: () => Date.now() + offsetMs},
       createDevApp,
     );
     await provideFixture(server);

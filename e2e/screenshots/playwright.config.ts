@@ -1,0 +1,9 @@
+import {defineConfig} from '@playwright/test';
+import baseConfig from '../playwright.config';
+
+export default defineConfig(baseConfig, {
+  testMatch: '*.screens.ts',
+  timeout: 300_000,
+  globalTeardown: './support/writeContactSheets.ts',
+  projects: ['en', 'ta'].map(language => ({name: language, use: {language}})),
+});

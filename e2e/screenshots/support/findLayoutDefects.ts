@@ -1,0 +1,78 @@
+/** Runs in the page. Lists untranslated keys, clipped text, horizontal overflow and unusable controls. */
+export function findLayoutDefects() {
+  const MIN_TARGET_SIZE = 47.5;
+  const KEY_PATTERN = /^[a-z][a-zA-Z]+(\.\w+)+$|\{\{|\b(undefined|null|NaN)\b/;
+  const FILE_NAME_PATTERN = /\.(csv|xlsx?|pdf)$/;
+  const CONTROL_SELECTOR = ['button', 'tab', 'radio', 'checkbox', 'switch']
+    .map(role => `[role=${role}]`)
+    .join();
+
+  const isVisible = element =>
+    element.checkVisibility({
+      opacityProperty: true,
+      visibilityProperty: true,
+    }) && !element.closest('[aria-hidden=true], [inert]');
+
+  /** Text may extend past an edge only inside something that scrolls in that direction. */
+  function isCutOff(textNode) {
+    const range = document.createRange();
+    range.selectNodeContents(textNode);
+    const {left, right} = range.getBoundingClientRect();
+    const {parentElement} = textNode;
+    // Wrapped text keeps a trailing space, which may hang over the edge.
+    const tolerance = parseFloat(getComputedStyle(parentElement).fontSize) / 3;
+    for (
+      let element = parentElement;
+      element;
+      element = element.parentElement
+    ) {
+      const {overflowX} = getComputedStyle(element);
+      if (overflowX === 'auto' || overflowX === 'scroll') {
+        return false;
+      }
+      const bounds = element.getBoundingClientRect();
+      if (
+        overflowX !== 'visible' &&
+        (left < bounds.left - tolerance || right > bounds.right + tolerance)
+      ) {
+        return true;
+      }
+    }
+    return left < -tolerance || right > window.innerWidth + tolerance;
+  }
+
+  const isLineClamped = element =>
+    getComputedStyle(element).overflowY !== 'visible' &&
+    element.scrollHeight > element.clientHeight + 4;
+
+  const defects = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    const text = node.textContent.trim();
+    if (!text || !isVisible(node.parentElement)) {
+      continue;
+    }
+    if (KEY_PATTERN.test(text) && !FILE_NAME_PATTERN.test(text)) {
+      defects.push(`Untranslated text: ${text}`);
+    }
+    if (isCutOff(node) || isLineClamped(node.parentElement)) {
+      defects.push(`Clipped text: ${text}`);
+    }
+  }
+  for (const control of [...document.querySelectorAll(CONTROL_SELECTOR)].filter(
+    isVisible,
+  )) {
+    const name = control.ariaLabel || control.textContent;
+    if (!name) {
+      defects.push(`Control without a label: ${control.role}`);
+    }
+    if (Math.min(control.offsetWidth, control.offsetHeight) < MIN_TARGET_SIZE) {
+      defects.push(`Touch target below 48 dp: ${name}`);
+    }
+  }
+  if (document.documentElement.scrollWidth > window.innerWidth) {
+    defects.push('The page overflows horizontally');
+  }
+  return defects;
+}

@@ -1,0 +1,42 @@
+import path from 'node:path';
+import {expect, test as base} from '../../support/fixtures';
+import {findLayoutDefects} from './findLayoutDefects';
+import {OUTPUT_DIRECTORY} from './writeContactSheets';
+
+export {expect};
+
+// The default viewport is last, so a scenario continues in it.
+const VIEWPORTS = [
+  {width: 320, height: 640},
+  {width: 360, height: 780},
+];
+const LAYOUT_FRAME_COUNT = 6;
+
+export const test = base.extend({
+  language: ['en', {option: true}],
+  openApp: ({openApp, language}, provideFixture) =>
+    provideFixture((phone, options) => openApp(phone, {language, ...options})),
+});
+
+/** A component that measures itself needs a few frames to settle after a resize. */
+async function waitForLayout(page) {
+  for (let frameIndex = 0; frameIndex < LAYOUT_FRAME_COUNT; frameIndex += 1) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+}
+
+/** Checks the current screen at both sizes and saves it as `<scenario file>/<language>-<width>/<name>.png`. */
+export async function captureScreen({page}, name) {
+  const {file, project} = test.info();
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await waitForLayout(page);
+    const imagePath = path.join(
+      path.basename(file, '.screens.ts'),
+      `${project.name}-${viewport.width}`,
+      `${name}.png`,
+    );
+    await page.screenshot({path: path.join(OUTPUT_DIRECTORY, imagePath)});
+    expect.soft(await page.evaluate(findLayoutDefects), imagePath).toEqual([]);
+  }
+}
