@@ -1,4 +1,4 @@
-import type {EntryKind} from './enums';
+import type {EntryKind, LoanStatus} from './enums';
 
 export type VisitStatus = 'pending' | 'collected' | 'skipped';
 
@@ -20,4 +20,15 @@ export function getCustomerVisitStatus(
     return 'pending';
   }
   return loanStatuses.includes('collected') ? 'collected' : 'skipped';
+}
+
+/**
+ * Tests whether a loan counts in a day's visits. A customer counts if any of their loans does.
+ * `entries` are the loan's entries of that day, without the voided ones.
+ */
+export function isLoanOnRoute(
+  loan: {status: LoanStatus; deletedAt?: string | null},
+  entries: readonly unknown[],
+): boolean {
+  return entries.length > 0 || (!loan.deletedAt && loan.status === 'active');
 }
