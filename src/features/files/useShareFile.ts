@@ -1,8 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
 import type {ApiClient} from '../../api/createApiClient';
 import {readResponse} from '../../api/readResponse';
-import {showToast} from '../../components/ui';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {useServices} from '../../hooks/useServices';
 import {readDataUrl} from '../../utils/readDataUrl';
 import {useWorkspace} from '../workspace/useWorkspace';
 
@@ -18,21 +18,24 @@ type FileSharing = {
   pendingFileName: string | null;
 };
 
-/** Downloads a file from the API and opens the share sheet with it. A failure shows as a toast. */
-export const useShareFile = (): FileSharing => {
-  const {services, transferApi} = useWorkspace();
+/** Downloads a file from the API and opens the share sheet with it. `onError` receives a translated message. */
+export const useShareFile = (
+  onError: (message: string) => void,
+): FileSharing => {
+  const {transferApi} = useWorkspace();
+  const {share} = useServices();
   const getErrorMessage = useErrorMessage();
   const {mutate, isPending, variables} = useMutation({
     async mutationFn({fileName, requestFile}: FileRequest) {
       const blob = await readResponse(requestFile(transferApi));
       const dataUrl = await readDataUrl(blob);
-      await services.share.shareFile({
+      await share.shareFile({
         fileName,
         mimeType: blob.type,
         base64: dataUrl.slice(dataUrl.indexOf(',') + 1),
       });
     },
-    onError: error => showToast(getErrorMessage(error), 'danger'),
+    onError: error => onError(getErrorMessage(error)),
   });
   return {
     shareFile: mutate,
