@@ -10,6 +10,7 @@ import {entryRoutes} from './modules/entries/routes';
 import {healthRoutes} from './modules/health/routes';
 import {lineRoutes} from './modules/lines/routes';
 import {loanAccountRoutes} from './modules/loanAccounts/routes';
+import {loanHistoryRoutes} from './modules/loanHistory/routes';
 import {mediaRoutes} from './modules/media/routes';
 import {staffRoutes} from './modules/staff/routes';
 import {submissionRoutes} from './modules/submissions/routes';
@@ -31,6 +32,7 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...lineRoutes,
   ...loanAccountRoutes,
+  ...loanHistoryRoutes,
   ...mediaRoutes,
   ...staffRoutes,
   ...submissionRoutes,

@@ -22,6 +22,8 @@ const REQUESTS = {
   'a void': ({entry, voidEntry}) => voidEntry(entry.id),
   'a close and its review': ({submitDay, reviewDay}) =>
     submitDay().then(() => reviewDay()),
+  "a loan's history": ({agent, loan}) =>
+    agent.get(`/loan-accounts/${loan.id}/history`).expect(200),
   'an upload': ({agent}) => addPhoto(agent),
   "a customer's photo": ({agent, photoKey}) =>
     agent.get(`/media/${photoKey}`).expect(200),

@@ -1,6 +1,8 @@
 import {
+  calculateEditedPaidAmount,
   calculateLoanBalance,
   canLowerBalance,
+  findLoanEditError,
   validateLoanAmounts,
 } from '@dinavaravu/domain';
 import type {StaffContext} from '../../context';
@@ -13,18 +15,11 @@ import type {LoanAccount, LoanAccountInput, LoanAccountPatch} from './schemas';
 
 const loanWriter = createAuditedWriter(loanAccountRepository, 'loanAccount');
 
-function assertCanLowerBalance(context: StaffContext, id: string): void {
-  if (
-    !canLowerBalance(
-      context.staff.role,
-      listRecentEntries(context, id).length > 0,
-    )
-  ) {
-    throw new ApiError(
-      'owner_required',
-      `Loan account ${id} has entries, so only the owner may lower its balance.`,
-    );
-  }
+function isLoweringAllowed(context: StaffContext, id: string): boolean {
+  return canLowerBalance(
+    context.staff.role,
+    listRecentEntries(context, id).length > 0,
+  );
 }
 
 export function readLoanAccount(
@@ -43,17 +38,18 @@ export function patchLoanAccount(
 ): LoanAccount {
   const loan = loanAccountRepository.getUndeletedById(context, id);
   const terms = {...loan, ...patch};
-  const recordedAmount = loan.paidAmount - loan.openingPaidAmount;
-  const paidAmount = terms.openingPaidAmount + recordedAmount;
+  const paidAmount = calculateEditedPaidAmount(loan, terms);
   assertNoViolations(validateLoanAmounts(terms));
-  if (terms.totalPayable - paidAmount < loan.totalPayable - loan.paidAmount) {
-    assertCanLowerBalance(context, id);
-    if (terms.totalPayable < paidAmount) {
-      throw new ApiError(
-        'total_below_paid',
-        `totalPayable ${terms.totalPayable} is below paidAmount ${paidAmount}.`,
-      );
-    }
+  const errorCode = findLoanEditError(
+    loan,
+    terms,
+    isLoweringAllowed(context, id),
+  );
+  if (errorCode) {
+    throw new ApiError(
+      errorCode,
+      `The balance of loan account ${id} cannot drop to totalPayable ${terms.totalPayable} less paidAmount ${paidAmount}.`,
+    );
   }
   return describeLoanAccount(
     context,
@@ -97,8 +93,15 @@ export function deleteLoanAccount(
   id: string,
 ): LoanAccount {
   const loan = loanAccountRepository.getById(context, id);
-  if (!loan.deletedAt && calculateLoanBalance(loan).outstanding > 0) {
-    assertCanLowerBalance(context, id);
+  if (
+    !loan.deletedAt &&
+    calculateLoanBalance(loan).outstanding > 0 &&
+    !isLoweringAllowed(context, id)
+  ) {
+    throw new ApiError(
+      'owner_required',
+      `Loan account ${id} has entries, so only the owner may delete its balance.`,
+    );
   }
   return describeLoanAccount(
     context,
