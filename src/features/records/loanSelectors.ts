@@ -57,15 +57,31 @@ function applyLoanEdit(
   }
 }
 
+/** The server deletes a customer's loans with the customer. */
+function applyCustomerDeletion(
+  loansById: Map<string, LoanAccount>,
+  {entityId, createdAt}: OutboxItem<'customer'>,
+): void {
+  listUndeleted(loansById)
+    .filter(loan => loan.customerId === entityId)
+    .forEach(loan => loansById.set(loan.id, {...loan, deletedAt: createdAt}));
+}
+
 const selectEditedLoansById = createSelector(
   [
     (state: RootState) => selectCache(state).loanAccounts,
-    createLocalItemsSelector('loanAccount'),
+    createLocalItemsSelector('loanAccount', 'customer'),
     (state: RootState) => selectBusiness(state).closedWeekdays,
   ],
   (cachedLoans, items, closedWeekdays) => {
     const loansById = indexById(cachedLoans);
-    items.forEach(item => applyLoanEdit(loansById, item, closedWeekdays));
+    for (const item of items) {
+      if (item.entityType === 'loanAccount') {
+        applyLoanEdit(loansById, item, closedWeekdays);
+      } else if (item.payload.operation === 'delete') {
+        applyCustomerDeletion(loansById, item);
+      }
+    }
     return loansById;
   },
 );
