@@ -68,6 +68,21 @@ function describeFailedItem(
   }
 }
 
+/** The records of a day that the server refused and that still count in its totals. */
+export function selectSessionFailedItems(
+  state: RootState,
+  daySessionId: string,
+): FailedItem[] {
+  return selectFailedItems(state)
+    .filter(
+      item =>
+        !isRolledBack(item) &&
+        'daySessionId' in item.payload &&
+        item.payload.daySessionId === daySessionId,
+    )
+    .flatMap(item => describeFailedItem(state, item) ?? []);
+}
+
 export const submitDay =
   (values: Omit<Schemas['SubmissionInput'], 'failedItems'>): AppThunk =>
   (dispatch, getState) => {
@@ -79,14 +94,7 @@ export const submitDay =
         'The outbox has pending field records.',
       );
     }
-    const failedItems = selectFailedItems(state)
-      .filter(
-        item =>
-          !isRolledBack(item) &&
-          'daySessionId' in item.payload &&
-          item.payload.daySessionId === values.daySessionId,
-      )
-      .flatMap(item => describeFailedItem(state, item) ?? []);
+    const failedItems = selectSessionFailedItems(state, values.daySessionId);
     dispatch(
       saveChange({
         entityType: 'submission',

@@ -1,4 +1,89 @@
-import type {FC} from 'react';
-import {Screen} from '../../components/ui';
+import type {ListRenderItem} from '@shopify/flash-list';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {type FC, useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatusBanners} from '../../components/common/StatusBanners';
+import {SYNC_STATUS_STYLES} from '../../components/common/SyncBadge';
+import {SyncOverview} from '../../components/Settings/sync/SyncOverview';
+import {UnsentItemCard} from '../../components/Settings/sync/UnsentItemCard';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Screen,
+  ScreenList,
+  SectionHeader,
+  StackHeader,
+} from '../../components/ui';
+import {
+  selectUnsentRows,
+  type UnsentRow,
+} from '../../features/outbox/unsentRows';
+import {selectLastSyncedAtMs} from '../../features/sync/selectors';
+import {useSyncRefresh} from '../../features/sync/useSyncRefresh';
+import {useDateFormat} from '../../hooks/useDateFormat';
+import type {AppScreenProps} from '../../navigation/types';
+import {useAppSelector} from '../../store/hooks';
 
-export const SyncScreen: FC = () => <Screen />;
+export const SyncScreen: FC<AppScreenProps<'Sync'>> = () => {
+  const {t} = useTranslation();
+  const {formatDayMonth, formatTime} = useDateFormat();
+  const {isRefreshing, onRefresh} = useSyncRefresh();
+  const rows = useAppSelector(selectUnsentRows);
+  const lastSyncedAtMs = useAppSelector(selectLastSyncedAtMs);
+  const subtitle =
+    lastSyncedAtMs === null
+      ? null
+      : t('sync.lastSynced', {
+          date: formatDayMonth(lastSyncedAtMs),
+          time: formatTime(lastSyncedAtMs),
+        });
+
+  const renderRow = useCallback<ListRenderItem<UnsentRow>>(
+    ({item: row, index}) => (
+      <Column gap="sm">
+        {row.status !== rows[index - 1]?.status && (
+          <SectionHeader title={t(`sync.section.${row.status}`)} />
+        )}
+        <UnsentItemCard {...row} />
+      </Column>
+    ),
+    [rows, t],
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StackHeader title={t('sync.title')} subtitle={subtitle} />}
+      footer={
+        <Button
+          icon={RefreshCw}
+          label={t('sync.syncNow')}
+          isLoading={isRefreshing}
+          onPress={onRefresh}
+        />
+      }>
+      <ScreenList
+        data={rows}
+        keyExtractor={({item, isPhoto}) =>
+          isPhoto ? `photo-${item.id}` : item.id
+        }
+        getItemType={row => row.status}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <>
+            <StatusBanners />
+            <SyncOverview />
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            {...SYNC_STATUS_STYLES.synced}
+            title={t('sync.syncedTitle')}
+            message={t('sync.syncedMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,89 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import {type FC, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  discardItem,
+  discardPhoto,
+  retryItem,
+} from '../../../features/outbox/thunks';
+import type {UnsentRow} from '../../../features/outbox/unsentRows';
+import {useErrorMessage} from '../../../hooks/useErrorMessage';
+import type {AppThunk} from '../../../store/createStore';
+import {useAppDispatch} from '../../../store/hooks';
+import {spacing} from '../../../theme';
+import {Button, Column, ConfirmDialog, Row, showToast, Text} from '../../ui';
+
+type Props = {row: UnsentRow; title: string};
+
+/** The cause of a failure, its consequence and the remedies. A money record offers no Discard. */
+export const FailureDetails: FC<Props> = ({
+  row: {item, isPhoto, status},
+  title,
+}) => {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const getErrorMessage = useErrorMessage();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const errorCode = (isPhoto ? item.photo : item)?.lastError ?? 'unexpected';
+  const discardable = isPhoto ? 'photo' : 'change';
+  const isDiscardable = isPhoto || status === 'not_saved';
+
+  const runThunk = async (thunk: AppThunk<unknown>): Promise<void> => {
+    setIsDiscarding(false);
+    try {
+      await dispatch(thunk);
+    } catch (error) {
+      showToast(getErrorMessage(error), 'danger');
+    }
+  };
+
+  return (
+    <Column gap="xs" style={styles.details}>
+      <Text tone="danger" weight="medium">
+        {t([`errors.${errorCode}`, 'errors.unexpected'])}
+      </Text>
+      <Text variant="caption" tone="secondary">
+        {t(
+          isDiscardable
+            ? `sync.consequence.${discardable}`
+            : 'sync.consequence.record',
+        )}
+      </Text>
+      <Row isWrapping style={styles.actions}>
+        <Button
+          variant="link"
+          icon={RefreshCw}
+          label={t('common.retry')}
+          onPress={() => runThunk(retryItem(item.sequence))}
+        />
+        {isDiscardable && (
+          <Button
+            variant="link"
+            icon={Trash}
+            label={t('sync.discard')}
+            onPress={() => setIsDiscarding(true)}
+          />
+        )}
+      </Row>
+      <ConfirmDialog
+        isVisible={isDiscarding}
+        isDestructive
+        icon={Trash}
+        title={t(`sync.discardTitle.${discardable}`)}
+        message={t('sync.discardMessage', {title})}
+        confirmLabel={t('sync.discard')}
+        onConfirm={() =>
+          runThunk(isPhoto ? discardPhoto(item.sequence) : discardItem(item))
+        }
+        onCancel={() => setIsDiscarding(false)}
+      />
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  details: {paddingTop: spacing.md},
+  actions: {columnGap: spacing.xl, rowGap: 0},
+});
