@@ -1,0 +1,72 @@
+import User from 'lucide-react-native/icons/user';
+import UserX from 'lucide-react-native/icons/user-x';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {LinePlan} from '../../../features/assignments/plan';
+import {
+  selectStaffByRole,
+  selectWorkloadsByLineId,
+} from '../../../features/assignments/selectors';
+import type {PlanEditor} from '../../../features/assignments/usePlanEditor';
+import {useAppSelector} from '../../../store/hooks';
+import {Button, OptionSheet} from '../../ui';
+import {describeWorkload} from './describeWorkload';
+
+type Props = {editor: PlanEditor; linePlan: LinePlan; onClose: () => void};
+
+export const AgentSheet: FC<Props> = ({
+  editor,
+  linePlan: {line, agentId},
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const workloads = useAppSelector(state =>
+    selectWorkloadsByLineId(state, editor.date),
+  );
+  const hasStarted = Boolean(workloads.get(line.id)?.visitedCount);
+  const options = useAppSelector(selectStaffByRole)
+    .filter(member => member.active)
+    .map(({id, name, role}) => ({
+      value: id,
+      label: name,
+      icon: User,
+      description: [
+        id === line.defaultAgentId && t('assign.defaultAgent'),
+        role !== 'agent' && t(`domain.role.${role}`),
+        describeWorkload(
+          t,
+          editor.plan.filter(linePlan => linePlan.agentId === id),
+          workloads,
+        ),
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    }));
+
+  const unassignLine = (): void => {
+    editor.chooseAgents({[line.id]: null});
+    onClose();
+  };
+
+  return (
+    <OptionSheet
+      isVisible
+      title={line.name}
+      subtitle={t(hasStarted ? 'assign.startedHint' : 'assign.pickHint')}
+      options={options}
+      value={agentId}
+      footer={
+        agentId !== null && (
+          <Button
+            variant="outline"
+            icon={UserX}
+            label={t('assign.unassign')}
+            onPress={unassignLine}
+          />
+        )
+      }
+      onChange={staffId => editor.chooseAgents({[line.id]: staffId})}
+      onClose={onClose}
+    />
+  );
+};
