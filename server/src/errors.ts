@@ -30,6 +30,8 @@ export const ERROR_STATUSES = {
   last_owner: 409,
   staff_inactive: 409,
   payload_too_large: 413,
+  report_too_large: 422,
+  pdf_too_large: 422,
   rate_limited: 429,
   too_many_attempts: 429,
   internal_error: 500,

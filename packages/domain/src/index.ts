@@ -18,6 +18,7 @@ export * from './loans';
 export * from './loanStanding';
 export * from './money';
 export * from './receipts';
+export * from './reports';
 export * from './routeOrder';
 export * from './ruleViolation';
 export * from './schedule';

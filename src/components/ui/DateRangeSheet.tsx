@@ -1,3 +1,4 @@
+import {countDaysBetween} from '@dinavaravu/domain';
 import Check from 'lucide-react-native/icons/check';
 import {useState, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +9,12 @@ import {Calendar} from './Calendar';
 import type {DateLimits, DateRange, SheetProps} from './types';
 
 type Props = SheetProps &
-  DateLimits & {value: DateRange | null; onChange: (range: DateRange) => void};
+  DateLimits & {
+    value: DateRange | null;
+    onChange: (range: DateRange) => void;
+    /** The length of the longest range that can be confirmed. */
+    maxDayCount?: number;
+  };
 
 /** The second date completes a range, in either order. A third starts a new one. */
 function extendSelection(
@@ -26,6 +32,7 @@ const OpenDateRangeSheet: FC<Props> = ({
   onChange,
   minDate,
   maxDate,
+  maxDayCount = Infinity,
   ...sheetProps
 }) => {
   const {t} = useTranslation();
@@ -34,6 +41,8 @@ const OpenDateRangeSheet: FC<Props> = ({
   const range = selection.from
     ? {from: selection.from, to: selection.to ?? selection.from}
     : null;
+  const isTooLong =
+    range !== null && countDaysBetween(range.from, range.to) >= maxDayCount;
   const confirmLabel = range
     ? t('common.useDateRange', {range: formatDateRange(range.from, range.to)})
     : t('common.chooseDate');
@@ -54,6 +63,11 @@ const OpenDateRangeSheet: FC<Props> = ({
           icon={Check}
           label={confirmLabel}
           isDisabled={!range}
+          disabledReason={
+            isTooLong
+              ? t('reports.rangeTooLong', {dayCount: maxDayCount})
+              : null
+          }
           onPress={confirmRange}
         />
       }>

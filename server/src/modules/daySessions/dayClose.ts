@@ -2,6 +2,7 @@ import {
   applyFailedItems,
   calculateDayTotals,
   type DayTotals,
+  type FailedItem,
 } from '@dinavaravu/domain';
 import type {DaySessionRow, SubmissionRow} from '../../db/schema';
 import type {BusinessContext} from '../../db/transaction';
@@ -47,22 +48,28 @@ export function loadDayClose(
   };
 }
 
+/** A rejected submission's failed items are out of date: the next submission lists its own. */
+export function listCountedFailedItems({
+  session,
+  submission,
+}: DayClose): FailedItem[] {
+  return submission && session.status !== 'open' ? submission.failedItems : [];
+}
+
 /** Totals the records as they are now, with changes after approval and the submission's failed items. */
 export function calculateCurrentTotals(
   context: BusinessContext,
-  {session, submission, openingCash}: DayClose,
+  dayClose: DayClose,
 ): DayTotals {
+  const {session, openingCash} = dayClose;
   const storedRecords = {
     entries: listSessionEntryAmounts(context, session.id),
     expenses: listSessionExpenses(context, session.id),
     cashMovements: listSessionCashMovements(context, session.id),
   };
-  // A rejected submission's failed items are out of date: the next submission lists its own.
-  const failedItems =
-    submission && session.status !== 'open' ? submission.failedItems : [];
   return calculateDayTotals(
     openingCash,
-    applyFailedItems(storedRecords, failedItems),
+    applyFailedItems(storedRecords, listCountedFailedItems(dayClose)),
   );
 }
 
