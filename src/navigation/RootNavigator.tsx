@@ -11,16 +11,18 @@ import {useAppSelector} from '../store/hooks';
 import {AgentNavigator} from './AgentNavigator';
 import {AuthNavigator} from './AuthNavigator';
 import {ManagerNavigator} from './ManagerNavigator';
+import {useInitialState} from './useInitialState';
 
 const RoleNavigator: FC = () => {
   const role = useAppSelector(state =>
     selectHasCache(state) ? selectCurrentStaff(state).role : null,
   );
+  const initialState = useInitialState(role);
   if (role === null) {
     return <FirstSyncScreen />;
   }
   return (
-    <NavigationContainer key={role}>
+    <NavigationContainer key={role} initialState={initialState}>
       {role === 'agent' ? (
         <AgentNavigator />
       ) : (

@@ -7,6 +7,7 @@ import {usePhotoCapture} from '../../features/photos/usePhotoCapture';
 import {useServices} from '../../hooks/useServices';
 import {colors, sizes} from '../../theme';
 import {
+  Button,
   Column,
   ConfirmDialog,
   Field,
@@ -20,10 +21,14 @@ import {
 } from '../ui';
 import {PhotoThumbnail} from './PhotoThumbnail';
 
-type Props = Omit<FieldProps, 'error'> & {name: string};
+type Props = Omit<FieldProps, 'error'> & {
+  name: string;
+  /** Shows `label` as a link while there is no photo. */
+  isLink?: boolean;
+};
 
 /** A Formik field whose value is a photo key or null. */
-export const PhotoField: FC<Props> = ({name, ...fieldProps}) => {
+export const PhotoField: FC<Props> = ({name, isLink, ...fieldProps}) => {
   const {t} = useTranslation();
   const {permissions} = useServices();
   const {value: photoKey, error, setValue} = useFormField<string | null>(name);
@@ -35,6 +40,28 @@ export const PhotoField: FC<Props> = ({name, ...fieldProps}) => {
     resetStatus();
     permissions.openSettings();
   };
+
+  const takeButton = isLink ? (
+    <Button
+      variant="link"
+      icon={Camera}
+      label={fieldProps.label}
+      isDisabled={isCapturing}
+      onPress={takePhoto}
+    />
+  ) : (
+    <Touchable
+      aria-label={t('photo.take')}
+      disabled={isCapturing}
+      onPress={takePhoto}>
+      <InputFrame hasError={Boolean(shownError)} isDisabled={isCapturing}>
+        <Camera color={colors.text} size={sizes.icon} />
+        <Text variant="heading" weight="medium">
+          {t('photo.take')}
+        </Text>
+      </InputFrame>
+    </Touchable>
+  );
 
   return (
     <Field {...fieldProps} error={shownError}>
@@ -63,17 +90,7 @@ export const PhotoField: FC<Props> = ({name, ...fieldProps}) => {
           />
         </Row>
       ) : (
-        <Touchable
-          aria-label={t('photo.take')}
-          disabled={isCapturing}
-          onPress={takePhoto}>
-          <InputFrame hasError={Boolean(shownError)} isDisabled={isCapturing}>
-            <Camera color={colors.text} size={sizes.icon} />
-            <Text variant="heading" weight="medium">
-              {t('photo.take')}
-            </Text>
-          </InputFrame>
-        </Touchable>
+        takeButton
       )}
       <ConfirmDialog
         isVisible={status === 'denied'}

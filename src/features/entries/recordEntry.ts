@@ -18,6 +18,8 @@ export type EntryValues = Omit<
   'recordedAt' | 'receiptNo' | keyof Position
 >;
 
+type PositionListener = (position: Position | null) => void;
+
 /** Resolves within the timeout even if the location service never answers. */
 function waitForPosition({
   location,
@@ -47,7 +49,7 @@ function roundPosition(position: Position): Position {
 
 /** Holds the entry back from its first send, because a payload never changes once it is sent. */
 const attachPosition =
-  (sequence: number): AppThunk<Promise<void>> =>
+  (sequence: number, onPosition?: PositionListener): AppThunk<Promise<void>> =>
   async (dispatch, getState, {services, requestSync}) => {
     dispatch(holdItem(sequence));
     const position = await waitForPosition(services);
@@ -65,6 +67,7 @@ const attachPosition =
       }
     }
     dispatch(releaseItem(sequence));
+    onPosition?.(position && roundPosition(position));
     await requestSync();
   };
 
@@ -73,7 +76,7 @@ const attachPosition =
  * A form creates `id` when it opens, so a double tap saves once.
  */
 export const recordEntry =
-  (id: string, values: EntryValues): AppThunk =>
+  (id: string, values: EntryValues, onPosition?: PositionListener): AppThunk =>
   (dispatch, getState, {credentials}) => {
     const state = getState();
     if (selectEntriesById(state).has(id)) {
@@ -102,5 +105,5 @@ export const recordEntry =
     const item = dispatch(
       appendItem({entityType: 'entry', entityId: id, payload}, values.proofKey),
     );
-    dispatch(attachPosition(item.sequence));
+    dispatch(attachPosition(item.sequence, onPosition));
   };

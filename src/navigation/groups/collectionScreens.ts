@@ -4,7 +4,8 @@ import type {ScreenGroup} from '../types';
 
 export type CollectionParamList = {
   Visit: {customerId: string; daySessionId: string};
-  Receipt: {entryId: string};
+  /** `isNew`: the entry has just been saved, so the screen leads on to the next customer. */
+  Receipt: {entryId: string; isNew?: boolean};
 };
 
 export const collectionScreens: ScreenGroup<keyof CollectionParamList> = {

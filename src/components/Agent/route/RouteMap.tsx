@@ -1,0 +1,96 @@
+import {getCoordinates} from '@dinavaravu/domain';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import {type FC, type ReactElement, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  isRouteStop,
+  type RouteItem,
+} from '../../../features/route/routeFilters';
+import type {RouteStop} from '../../../features/route/routeStop';
+import {useServices} from '../../../hooks/useServices';
+import type {MapMarker} from '../../../services/map';
+import {colors, radii, shadows, spacing, tones} from '../../../theme';
+import {Badge} from '../../ui';
+
+const PIN_COLORS = {
+  selected: {backgroundColor: colors.brand, labelColor: colors.text},
+  pending: {backgroundColor: colors.summary, labelColor: colors.textInverse},
+  collected: {
+    backgroundColor: tones.success.text,
+    labelColor: colors.textInverse,
+  },
+  skipped: {backgroundColor: tones.danger.tint, labelColor: tones.danger.text},
+};
+
+type Props = {
+  items: RouteItem[];
+  nextCustomerId?: string;
+  renderStop: (stop: RouteStop) => ReactElement;
+};
+
+export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
+  const {t} = useTranslation();
+  const {MapView} = useServices().map;
+  const [pressedId, setPressedId] = useState<string>();
+  const stops = useMemo(() => items.filter(isRouteStop), [items]);
+  const selectedStop =
+    stops.find(({customer}) => customer.id === pressedId) ??
+    stops.find(({customer}) => customer.id === nextCustomerId) ??
+    stops[0];
+
+  const markers = useMemo(
+    () =>
+      stops.flatMap((stop): MapMarker | [] => {
+        const {customer, status} = stop;
+        const coordinates = getCoordinates(customer);
+        return coordinates
+          ? {
+              ...coordinates,
+              ...PIN_COLORS[stop === selectedStop ? 'selected' : status],
+              id: customer.id,
+              label: String(customer.routeOrder),
+              title: `${customer.name}, ${t(`route.filter.${status}`)}`,
+            }
+          : [];
+      }),
+    [stops, selectedStop, t],
+  );
+  const unpinnedCount = stops.length - markers.length;
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.map}>
+        <MapView markers={markers} onMarkerPress={setPressedId} />
+      </View>
+      {unpinnedCount > 0 && (
+        <View style={styles.notice}>
+          <Badge
+            tone="plain"
+            icon={MapPinOff}
+            label={t('route.unpinned', {count: unpinnedCount})}
+          />
+        </View>
+      )}
+      {selectedStop && (
+        <View style={styles.card}>{renderStop(selectedStop)}</View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  // The map continues under the rounded corners of the header.
+  map: {flex: 1, marginTop: -radii.sheet},
+  notice: {
+    position: 'absolute',
+    top: spacing.md,
+    alignSelf: 'center',
+    maxWidth: '90%',
+    borderRadius: radii.card,
+    boxShadow: shadows.header,
+  },
+  // Below the map, not over it: Google's terms forbid covering its logo.
+  card: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.md},
+});

@@ -1,0 +1,50 @@
+import {useMemo} from 'react';
+import type {RootState} from '../../store/createStore';
+import {type Draft, useDraft} from '../forms/useDraft';
+import {selectEntriesById} from '../records/moneyRecordSelectors';
+import {selectRouteStop} from '../route/stopSelectors';
+import {selectBusinessDate} from '../sync/selectors';
+import {useWorkspace} from '../workspace/useWorkspace';
+import {selectIsDayEditable} from './selectors';
+import type {VisitValues} from './visitForm';
+
+type VisitDraft = {
+  entryId: string;
+  daySessionId: string;
+  customerId: string;
+  loanAccountId: string;
+  values: VisitValues;
+};
+
+/** A draft expires with `savedDate`, so that the morning's first payment is not put in yesterday's day. */
+type StoredDraft = VisitDraft & {savedDate: string};
+
+function isDraftResumable(state: RootState, draft: StoredDraft): boolean {
+  const stop = selectRouteStop(state, draft.daySessionId, draft.customerId);
+  return (
+    draft.savedDate === selectBusinessDate(state) &&
+    selectIsDayEditable(state, draft.daySessionId) &&
+    !selectEntriesById(state).has(draft.entryId) &&
+    Boolean(stop?.loans.some(({account}) => account.id === draft.loanAccountId))
+  );
+}
+
+/** The one unsaved visit. `read` ignores a draft that was saved or can no longer be. */
+export const useVisitDraft = (): Draft<VisitDraft> => {
+  const {store} = useWorkspace();
+  const slot = useDraft<StoredDraft>('visitDraft');
+  return useMemo(
+    () => ({
+      clear: slot.clear,
+      save: draft =>
+        slot.save({...draft, savedDate: selectBusinessDate(store.getState())}),
+      read() {
+        const draft = slot.read();
+        return draft && isDraftResumable(store.getState(), draft)
+          ? draft
+          : null;
+      },
+    }),
+    [slot, store],
+  );
+};
