@@ -14,7 +14,7 @@ type Props = FieldProps & {
   isDisabled?: boolean;
 };
 
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
+export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
 export const WeekdayPicker: FC<Props> = ({
   value,

@@ -1,4 +1,13 @@
-import type {FC} from 'react';
-import {Screen} from '../../components/ui';
+import {type FC, useState} from 'react';
+import type {Segment} from '../../components/Manager/customers/CustomersHeader';
+import {CustomersSegment} from '../../components/Manager/customers/CustomersSegment';
+import {LinesSegment} from '../../components/Manager/lines/LinesSegment';
 
-export const CustomersScreen: FC = () => <Screen />;
+export const CustomersScreen: FC = () => {
+  const [segment, setSegment] = useState<Segment>('customers');
+  return segment === 'customers' ? (
+    <CustomersSegment onSegmentChange={setSegment} />
+  ) : (
+    <LinesSegment onSegmentChange={setSegment} />
+  );
+};

@@ -1,4 +1,77 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type {FC} from 'react';
-import {Screen} from '../../components/ui';
+import {useTranslation} from 'react-i18next';
+import {CallButton} from '../../components/common/CallButton';
+import {MissingRecordScreen} from '../../components/Manager/edits/MissingRecordScreen';
+import {getLoanTitle} from '../../components/Manager/loans/getLoanTitle';
+import {LoanLedger} from '../../components/Manager/loans/LoanLedger';
+import {Button, IconButton, Screen, StackHeader} from '../../components/ui';
+import {selectCurrentStaff} from '../../features/records/cacheSelectors';
+import {selectCustomersById} from '../../features/records/customerSelectors';
+import {selectLinesById} from '../../features/records/lineSelectors';
+import {selectLoanAccountsById} from '../../features/records/loanSelectors';
+import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
+import type {AppScreenProps} from '../../navigation/types';
+import {useAppSelector} from '../../store/hooks';
 
-export const LoanAccountScreen: FC = () => <Screen />;
+/** Agents open this screen too, without its actions. */
+export const LoanAccountScreen: FC<AppScreenProps<'LoanAccount'>> = ({
+  navigation,
+  route,
+}) => {
+  const {t} = useTranslation();
+  const {loanAccountId} = route.params;
+  const isReadOnly = useReadOnlyReason() !== null;
+  const isManager = useAppSelector(selectCurrentStaff).role !== 'agent';
+  const loan = useAppSelector(state =>
+    selectLoanAccountsById(state).get(loanAccountId),
+  );
+  const customer = useAppSelector(
+    state => loan && selectCustomersById(state).get(loan.customerId),
+  );
+  const line = useAppSelector(
+    state => customer && selectLinesById(state).get(customer.lineId),
+  );
+
+  if (!loan || loan.deletedAt || !customer) {
+    return <MissingRecordScreen title={t('loans.title')} />;
+  }
+  const params = {customerId: customer.id, loanAccountId};
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <StackHeader
+          title={customer.name}
+          subtitle={[line?.name, getLoanTitle(t, loan)]
+            .filter(Boolean)
+            .join(' · ')}
+          actions={
+            <>
+              <CallButton customer={customer} />
+              {isManager && (
+                <IconButton
+                  icon={Pencil}
+                  label={t('loans.edit')}
+                  isDisabled={isReadOnly}
+                  onPress={() => navigation.navigate('LoanForm', params)}
+                />
+              )}
+            </>
+          }
+        />
+      }
+      footer={
+        isManager && (
+          <Button
+            icon={Share2}
+            label={t('loans.shareStatement')}
+            onPress={() => navigation.navigate('Statement', params)}
+          />
+        )
+      }>
+      <LoanLedger loan={loan} />
+    </Screen>
+  );
+};

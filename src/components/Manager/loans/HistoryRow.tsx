@@ -1,0 +1,73 @@
+import {isAdjustmentKind} from '@dinavaravu/domain';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {HistoryItem} from '../../../features/loans/loanHistory';
+import {selectSyncState} from '../../../features/records/moneyRecordSelectors';
+import {selectBusinessDate} from '../../../features/sync/selectors';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useDateFormat} from '../../../hooks/useDateFormat';
+import {useAppSelector} from '../../../store/hooks';
+import {PhotoThumbnail} from '../../common/PhotoThumbnail';
+import {
+  describeEntry,
+  ENTRY_KIND_STYLES,
+  VOIDED_STYLE,
+} from '../../common/recordStyles';
+import {SYNC_STATUS_STYLES} from '../../common/SyncBadge';
+import {AmountText, Badge, Column, ListRow, Row, Text} from '../../ui';
+import {CARD_STATUS_STYLES} from './cardStyles';
+
+export const HistoryRow = memo<{item: HistoryItem}>(({item}) => {
+  const {t} = useTranslation();
+  const {formatDate, formatDay} = useDateFormat();
+  const navigation = useAppNavigation();
+  const syncState = useAppSelector(state => selectSyncState(state, item.id));
+  const today = useAppSelector(selectBusinessDate);
+  const {kind, date, daySessionId, proofKey, isVoided} = item;
+
+  const kindProps = isAdjustmentKind(kind)
+    ? {...CARD_STATUS_STYLES.waived, title: t(`domain.adjustmentKind.${kind}`)}
+    : {...ENTRY_KIND_STYLES[kind], title: describeEntry(t, {...item, kind})};
+  const dateText =
+    date.slice(0, 4) === today.slice(0, 4) ? formatDay(date) : formatDate(date);
+  const detail = isVoided
+    ? [t('domain.voided'), item.voidReason].filter(Boolean).join(' · ')
+    : item.note;
+
+  return (
+    <Row>
+      <Column isFlexible>
+        <ListRow
+          {...kindProps}
+          {...(isVoided && VOIDED_STYLE)}
+          subtitle={[dateText, item.staffName].filter(Boolean).join(' · ')}
+          trailing={
+            kind !== 'skip' && (
+              <AmountText paise={item.amount} isStruckThrough={isVoided} />
+            )
+          }
+          hasChevron={false}
+          onPress={
+            daySessionId
+              ? () => navigation.navigate('DayDetail', {daySessionId})
+              : undefined
+          }>
+          {detail ? (
+            <Text variant="caption" tone={isVoided ? 'danger' : 'secondary'}>
+              {detail}
+            </Text>
+          ) : null}
+          {syncState !== 'synced' && (
+            <Badge
+              {...SYNC_STATUS_STYLES[syncState]}
+              label={t(`domain.syncState.${syncState}`)}
+            />
+          )}
+        </ListRow>
+      </Column>
+      {proofKey ? (
+        <PhotoThumbnail photoKey={proofKey} label={t('loans.history.proof')} />
+      ) : null}
+    </Row>
+  );
+});
