@@ -5,6 +5,13 @@ export const ERROR_STATUSES = {
   invalid_request: 400,
   invalid_phone: 400,
   invalid_image: 400,
+  spreadsheet_unreadable: 400,
+  spreadsheet_empty: 400,
+  spreadsheet_old_format: 400,
+  spreadsheet_encrypted: 400,
+  spreadsheet_text_lost: 400,
+  statement_not_recognized: 400,
+  statement_row_invalid: 400,
   invalid_code: 401,
   invalid_token: 401,
   deactivated: 401,
@@ -18,6 +25,7 @@ export const ERROR_STATUSES = {
   unknown_customer: 404,
   unknown_line: 404,
   unknown_staff: 404,
+  import_expired: 404,
   immutable_conflict: 409,
   server_restored: 409,
   day_not_open: 409,
@@ -30,6 +38,8 @@ export const ERROR_STATUSES = {
   last_owner: 409,
   staff_inactive: 409,
   payload_too_large: 413,
+  spreadsheet_too_large: 413,
+  spreadsheet_too_many_rows: 413,
   report_too_large: 422,
   pdf_too_large: 422,
   rate_limited: 429,
@@ -41,7 +51,11 @@ export const ERROR_STATUSES = {
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
-type ErrorDetails = {retryAfterSeconds?: number; serverEpoch?: string};
+type ErrorDetails = {
+  retryAfterSeconds?: number;
+  serverEpoch?: string;
+  rowNumber?: number;
+};
 
 export class ApiError extends Error {
   constructor(

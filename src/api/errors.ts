@@ -14,7 +14,7 @@ export type ErrorCode = Schemas['ErrorCode'] | DeviceErrorCode;
 
 type ErrorDetails = Pick<
   Schemas['Error'],
-  'retryAfterSeconds' | 'serverEpoch'
+  'retryAfterSeconds' | 'serverEpoch' | 'rowNumber'
 > & {
   /** The HTTP status, when our server sent the error. */
   status?: number;

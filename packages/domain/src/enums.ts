@@ -78,3 +78,19 @@ export const UPI_MATCH_STATUSES = [
   'not_in_statement',
 ] as const;
 export type UpiMatchStatus = (typeof UPI_MATCH_STATUSES)[number];
+
+/** What a column of an imported file can hold, in the order of the template. */
+export const IMPORT_FIELDS = [
+  'line',
+  'accountNumber',
+  'name',
+  'phone',
+  'address',
+  'scheduleType',
+  'startDate',
+  'principal',
+  'totalPayable',
+  'instalmentAmount',
+  'openingPaidAmount',
+  'balance',
+] as const;

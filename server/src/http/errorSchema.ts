@@ -11,6 +11,7 @@ export const errorSchema = z
     message: z.string(),
     retryAfterSeconds: z.int().optional(),
     serverEpoch: z.string().optional(),
+    rowNumber: z.int().optional().describe('The faulty row of a file.'),
   })
   .meta({id: 'Error'});
 
