@@ -1,10 +1,9 @@
-import {useMemo} from 'react';
 import type {RootState} from '../../store/createStore';
-import {type Draft, useDraft} from '../forms/useDraft';
+import type {Draft} from '../forms/useDraft';
+import {useResumableDraft} from '../forms/useResumableDraft';
 import {selectEntriesById} from '../records/moneyRecordSelectors';
 import {selectRouteStop} from '../route/stopSelectors';
 import {selectBusinessDate} from '../sync/selectors';
-import {useWorkspace} from '../workspace/useWorkspace';
 import {selectIsDayEditable} from './selectors';
 import type {VisitValues} from './visitForm';
 
@@ -30,21 +29,5 @@ function isDraftResumable(state: RootState, draft: StoredDraft): boolean {
 }
 
 /** The one unsaved visit. `read` ignores a draft that was saved or can no longer be. */
-export const useVisitDraft = (): Draft<VisitDraft> => {
-  const {store} = useWorkspace();
-  const slot = useDraft<StoredDraft>('visitDraft');
-  return useMemo(
-    () => ({
-      clear: slot.clear,
-      save: draft =>
-        slot.save({...draft, savedDate: selectBusinessDate(store.getState())}),
-      read() {
-        const draft = slot.read();
-        return draft && isDraftResumable(store.getState(), draft)
-          ? draft
-          : null;
-      },
-    }),
-    [slot, store],
-  );
-};
+export const useVisitDraft = (): Draft<VisitDraft> =>
+  useResumableDraft('visitDraft', isDraftResumable);

@@ -5,7 +5,7 @@ import {MissingRecord} from '../../components/Agent/MissingRecord';
 import {NextStepButton} from '../../components/Agent/NextStepButton';
 import {ReceiptCard} from '../../components/Agent/receipt/ReceiptCard';
 import {SendReceiptButton} from '../../components/Agent/receipt/SendReceiptButton';
-import {VoidEntrySheet} from '../../components/Agent/VoidEntrySheet';
+import {VoidRecordSheet} from '../../components/Agent/VoidRecordSheet';
 import {SYNC_STATUS_STYLES} from '../../components/common/SyncBadge';
 import {
   Badge,
@@ -124,8 +124,8 @@ export const ReceiptScreen: FC<AppScreenProps<'Receipt'>> = ({route}) => {
         />
       )}
       {isVoiding && (
-        <VoidEntrySheet
-          entryId={entryId}
+        <VoidRecordSheet
+          recordId={entryId}
           recordType="entry"
           description={describeReceipt(receipt)}
           onClose={() => setIsVoiding(false)}

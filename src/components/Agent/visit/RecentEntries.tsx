@@ -12,7 +12,7 @@ import {
   VOIDED_STYLE,
 } from '../../common/recordStyles';
 import {AmountText, Button, ListCard, ListRow, SectionHeader} from '../../ui';
-import {VoidEntrySheet} from '../VoidEntrySheet';
+import {VoidRecordSheet} from '../VoidRecordSheet';
 
 type Props = {
   account: Schemas['LoanAccount'];
@@ -89,8 +89,9 @@ export const RecentEntries = memo<Props>(({account, editableDate}) => {
         />
       </ListCard>
       {skipToVoid && (
-        <VoidEntrySheet
-          {...skipToVoid}
+        <VoidRecordSheet
+          recordId={skipToVoid.entryId}
+          description={skipToVoid.description}
           recordType="skip"
           onClose={() => setSkipToVoid(null)}
         />

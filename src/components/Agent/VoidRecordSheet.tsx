@@ -1,3 +1,4 @@
+import type {MoneyRecordType} from '@dinavaravu/domain';
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {voidRecord} from '../../features/daySessions/thunks';
@@ -7,23 +8,25 @@ import {VoidSheet} from '../common/VoidSheet';
 import {showToast} from '../ui';
 
 type Props = {
-  entryId: string;
-  recordType: 'entry' | 'skip';
+  recordId: string;
+  recordType: MoneyRecordType | 'skip';
   description: string;
   onClose: () => void;
 };
 
-/** Voids one of the agent's own entries through the outbox. */
-export const VoidEntrySheet: FC<Props> = ({entryId, ...sheetProps}) => {
+/** Voids one of the agent's own records through the outbox. */
+export const VoidRecordSheet: FC<Props> = ({recordId, ...sheetProps}) => {
+  const storedType =
+    sheetProps.recordType === 'skip' ? 'entry' : sheetProps.recordType;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const [voidError, setVoidError] = useState<string | null>(null);
 
-  const voidEntry = (reason: string): void => {
+  const confirmVoid = (reason: string): void => {
     try {
-      dispatch(voidRecord('entry', entryId, reason));
-      showToast(t('receipt.voided'));
+      dispatch(voidRecord(storedType, recordId, reason));
+      showToast(t(storedType === 'entry' ? 'receipt.voided' : 'domain.voided'));
       sheetProps.onClose();
     } catch (error) {
       setVoidError(getErrorMessage(error));
@@ -35,7 +38,7 @@ export const VoidEntrySheet: FC<Props> = ({entryId, ...sheetProps}) => {
       {...sheetProps}
       isVisible
       error={voidError}
-      onConfirm={voidEntry}
+      onConfirm={confirmVoid}
     />
   );
 };
