@@ -1,5 +1,7 @@
 export * from './accounts';
 export * from './fieldRecords';
+export * from './imports';
 export * from './loanBook';
 export * from './logs';
 export * from './media';
+export * from './reconciliations';

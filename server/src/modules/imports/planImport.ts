@@ -1,0 +1,126 @@
+import {randomUUID} from 'node:crypto';
+import {calculateLoanBalance} from '@dinavaravu/domain';
+import {
+  deriveId,
+  getAccountKey,
+  getCustomerKey,
+  getTermsKey,
+  pairLoans,
+  toNameKey,
+} from './identity';
+import type {FileLoan} from './readLoans';
+import type {RowError} from './schemas';
+import type {StoredBook, StoredLoan} from './storedBook';
+
+type IdentifiedLoan = FileLoan & {id: string; lineId: string};
+
+export type NewLoan = IdentifiedLoan & {customerId: string};
+
+export type ImportPlan = {
+  newLoans: NewLoan[];
+  existingLoans: FileLoan[];
+  rowErrors: RowError[];
+};
+
+function getUnusedId(book: StoredBook, derivedId: string): string {
+  return book.usedIds.has(derivedId) ? randomUUID() : derivedId;
+}
+
+function identifyLoans(
+  businessId: string,
+  book: StoredBook,
+  loans: FileLoan[],
+): IdentifiedLoan[] {
+  const lineIdsByKey = new Map(
+    book.lines.map(line => [toNameKey(line.name), line.id]),
+  );
+  const createLineId = (lineKey: string): string => {
+    const id = deriveId(`${businessId}\n${lineKey}`);
+    const isRenamedLine = book.lines.some(line => line.id === id);
+    return isRenamedLine ? id : getUnusedId(book, id);
+  };
+  const occurrenceCounts = new Map<string, number>();
+
+  return loans.map(loan => {
+    const lineKey = toNameKey(loan.lineName);
+    const lineId = lineIdsByKey.get(lineKey) ?? createLineId(lineKey);
+    lineIdsByKey.set(lineKey, lineId);
+    // The id depends on the file alone, so its key has the line's name in place of the line's id.
+    const fileIdentity = {lineId: lineKey, ...loan};
+    const key = getAccountKey(fileIdentity) ?? getTermsKey(fileIdentity);
+    const occurrence = (occurrenceCounts.get(key) ?? 0) + 1;
+    occurrenceCounts.set(key, occurrence);
+    return {
+      id: deriveId(`${businessId}\n${key}\n${occurrence}`),
+      lineId,
+      ...loan,
+    };
+  });
+}
+
+/** A book gives an old number to a new loan. Treating that row as imported would lose the loan. */
+function isAccountReused(loan: FileLoan, stored: StoredLoan): boolean {
+  return (
+    loan.accountNumber !== null &&
+    loan.startDate !== stored.startDate &&
+    (toNameKey(loan.name) !== toNameKey(stored.name) ||
+      calculateLoanBalance(stored).status === 'closed')
+  );
+}
+
+function createAccountError(
+  loan: FileLoan,
+  cause: RowError['cause'],
+): RowError {
+  return {
+    sheetName: loan.sheetName,
+    row: loan.row,
+    column: loan.accountColumn,
+    value: loan.accountNumber ?? '',
+    customerName: loan.name,
+    cause,
+  };
+}
+
+/** Decides which of a file's loans the business lacks, and the line and customer of each. Writes nothing. */
+export function planImport(
+  businessId: string,
+  book: StoredBook,
+  fileLoans: FileLoan[],
+): ImportPlan {
+  const loans = identifyLoans(businessId, book, fileLoans);
+  const storedLoans = pairLoans(loans, book.loans);
+  const customerIdsByKey = new Map(
+    book.customers.map(customer => [getCustomerKey(customer), customer.id]),
+  );
+  const accountKeys = new Set<string | null>();
+  const missingLoans: IdentifiedLoan[] = [];
+  const existingLoans: FileLoan[] = [];
+  const rowErrors: RowError[] = [];
+
+  for (const loan of loans) {
+    const accountKey = getAccountKey(loan);
+    const stored = storedLoans.get(loan);
+    if (accountKey && accountKeys.has(accountKey)) {
+      rowErrors.push(createAccountError(loan, 'duplicate_account'));
+    } else if (!stored) {
+      missingLoans.push(loan);
+    } else if (isAccountReused(loan, stored)) {
+      rowErrors.push(createAccountError(loan, 'account_in_use'));
+    } else {
+      existingLoans.push(loan);
+      // The customer's other rows follow, also when the name has been changed in the app.
+      customerIdsByKey.set(getCustomerKey(loan), stored.customerId);
+    }
+    accountKeys.add(accountKey);
+  }
+
+  const newLoans = missingLoans.map(loan => {
+    const customerKey = getCustomerKey(loan);
+    const customerId =
+      (customerKey && customerIdsByKey.get(customerKey)) ?? randomUUID();
+    customerIdsByKey.set(customerKey, customerId);
+    return {customerId, ...loan, id: getUnusedId(book, loan.id)};
+  });
+  return {newLoans, existingLoans, rowErrors};
+}

@@ -1,0 +1,91 @@
+import {randomUUID} from 'node:crypto';
+import {setImmediate} from 'node:timers/promises';
+import {addDays, sumAmounts} from '@dinavaravu/domain';
+import type {StaffContext} from '../../context';
+import {reconciliations, type ReconciliationStatus} from '../../db/schema';
+import {runInTransaction} from '../../db/transaction';
+import type {UploadedFile} from '../../http/defineRoute';
+import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
+import {annotateEntry} from '../entries/proofFlags';
+import {assertNotLapsed} from '../subscription/service';
+import {matchEntries, type MatchItem} from './matchEntries';
+import {insertItem, listUpiEntries} from './queries';
+import {readStatement, type Statement} from './readStatement';
+import type {Reconciliation} from './schemas';
+
+/** A customer may pay some days before the visit at which the agent records it. */
+const SEARCH_MARGIN_DAYS = 7;
+
+function calculateTotals(items: MatchItem[]): Reconciliation['totals'] {
+  const getTotal = (
+    status: ReconciliationStatus,
+  ): {count: number; amount: number} => {
+    const statusItems = items.filter(item => item.status === status);
+    return {count: statusItems.length, amount: sumAmounts(statusItems)};
+  };
+  return {
+    matched: getTotal('matched'),
+    amount_differs: getTotal('amount_differs'),
+    not_in_statement: getTotal('not_in_statement'),
+    no_entry: getTotal('no_entry'),
+  };
+}
+
+function storeResult(
+  context: StaffContext,
+  fileName: string,
+  statement: Statement,
+): Reconciliation {
+  const {fromDate, toDate} = statement;
+  const entries = listUpiEntries(context, {
+    fromDate: addDays(fromDate, -SEARCH_MARGIN_DAYS),
+    toDate: addDays(toDate, SEARCH_MARGIN_DAYS),
+  });
+  const {items, foundEarlierCount} = matchEntries(statement, entries);
+  const reconciliation = {
+    id: randomUUID(),
+    createdAt: context.now,
+    fileName,
+    fromDate,
+    toDate,
+    totals: calculateTotals(items),
+    foundEarlierCount,
+  };
+  context.db
+    .insert(reconciliations)
+    .values({...reconciliation, businessId: context.business.id})
+    .run();
+
+  const statusesByEntryId = new Map(
+    entries.map(entry => [entry.id, entry.upiMatchStatus]),
+  );
+  items.forEach((item, position) => {
+    const {entryId, status} = item;
+    insertItem(context, {
+      reconciliationId: reconciliation.id,
+      position,
+      ...item,
+    });
+    if (
+      entryId &&
+      status !== 'no_entry' &&
+      status !== statusesByEntryId.get(entryId)
+    ) {
+      annotateEntry(context, entryId, {upiMatchStatus: status});
+    }
+  });
+  return reconciliation;
+}
+
+/** Compares a bank statement with the UPI entries and stores the result. The statement is not stored. */
+export async function reconcileStatement(
+  context: StaffContext,
+  {fileName, content}: UploadedFile,
+): Promise<Reconciliation> {
+  assertNotLapsed(context);
+  const statement = readStatement(await readSpreadsheet(content));
+  await setImmediate();
+  return runInTransaction(context.db, () =>
+    storeResult(context, fileName, statement),
+  );
+}
