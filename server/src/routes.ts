@@ -4,9 +4,12 @@ import {assignmentRoutes} from './modules/assignments/routes';
 import {authRoutes} from './modules/auth/routes';
 import {businessRoutes} from './modules/businesses/routes';
 import {cashRecordRoutes} from './modules/cashRecords/routes';
+import {closeRoutes} from './modules/closes/routes';
 import {customerRoutes} from './modules/customers/routes';
+import {dashboardRoutes} from './modules/dashboard/routes';
 import {daySessionRoutes} from './modules/daySessions/routes';
 import {entryRoutes} from './modules/entries/routes';
+import {flagRoutes} from './modules/flags/routes';
 import {healthRoutes} from './modules/health/routes';
 import {lineRoutes} from './modules/lines/routes';
 import {loanAccountRoutes} from './modules/loanAccounts/routes';
@@ -27,8 +30,11 @@ export const routes: Route[] = [
   ...authRoutes,
   ...businessRoutes,
   ...cashRecordRoutes,
+  ...closeRoutes,
   ...customerRoutes,
+  ...dashboardRoutes,
   ...daySessionRoutes,
+  ...flagRoutes,
   ...healthRoutes,
   ...lineRoutes,
   ...loanAccountRoutes,

@@ -2,6 +2,7 @@ import {
   buildDaySessionId,
   getDayStatus,
   parseDaySessionId,
+  canReviewDay,
 } from './daySessions';
 
 test('parseDaySessionId inverts buildDaySessionId', () => {
@@ -19,3 +20,16 @@ test.each([
 ])('the session %j shows as %s', (session, expected) => {
   expect(getDayStatus(session)).toBe(expected);
 });
+
+test.each([
+  ['owner', 'own', true],
+  ['owner', 'other', true],
+  ['head', 'own', false],
+  ['head', 'other', true],
+  ['agent', 'other', false],
+])(
+  'canReviewDay for role %s and agentId %s is %s',
+  (role, agentId, expected) => {
+    expect(canReviewDay({id: 'own', role}, agentId)).toBe(expected);
+  },
+);

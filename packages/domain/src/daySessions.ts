@@ -1,4 +1,4 @@
-import type {SessionStatus} from './enums';
+import type {Role, SessionStatus} from './enums';
 
 export type DayStatus = 'not_opened' | 'rejected' | SessionStatus;
 
@@ -26,4 +26,15 @@ export function getDayStatus(
   return session.status === 'open' && session.rejectReason
     ? 'rejected'
     : session.status;
+}
+
+/** A head never reviews their own day. The owner may, because a business can have no other manager. */
+export function canReviewDay(
+  reviewer: {id: string; role: Role},
+  agentId: string,
+): boolean {
+  return (
+    reviewer.role === 'owner' ||
+    (reviewer.role === 'head' && reviewer.id !== agentId)
+  );
 }

@@ -1,4 +1,5 @@
-import {listAboveDueShortcuts, validateEntry} from './entries';
+import {listAboveDueShortcuts, validateEntry, isAlertFlag} from './entries';
+import {ENTRY_FLAGS} from './enums';
 
 const FULL_PAYMENT = {
   kind: 'full',
@@ -71,3 +72,9 @@ test.each([
     );
   },
 );
+
+test('no_location is the only flag that is not an alert', () => {
+  expect(ENTRY_FLAGS.filter(flag => !isAlertFlag(flag))).toEqual([
+    'no_location',
+  ]);
+});

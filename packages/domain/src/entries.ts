@@ -1,4 +1,4 @@
-import type {EntryKind, PaymentMethod, SkipReason} from './enums';
+import type {EntryFlag, EntryKind, PaymentMethod, SkipReason} from './enums';
 import {isBlank, type RuleViolation} from './ruleViolation';
 
 /** The number of a loan's latest entries that a phone holds offline. */
@@ -139,4 +139,9 @@ export function listAboveDueShortcuts(loan: {
   return [...namesByAmount]
     .map(([amount, name]) => ({name, amount}))
     .filter(({amount}) => amount > dueAmount && amount <= outstanding);
+}
+
+/** A missing GPS fix is common indoors, so `no_location` is counted and needs no check. */
+export function isAlertFlag(flag: EntryFlag): boolean {
+  return flag !== 'no_location';
 }

@@ -24,6 +24,14 @@ const REQUESTS = {
     submitDay().then(() => reviewDay()),
   "a loan's history": ({agent, loan}) =>
     agent.get(`/loan-accounts/${loan.id}/history`).expect(200),
+  'the dashboard': ({head}) => head.get('/dashboard').expect(200),
+  'a list of closes': ({head}) => head.get('/closes?status=open').expect(200),
+  "a close's detail": ({head, getSessionId}) =>
+    head.get(`/closes/${getSessionId()}`).expect(200),
+  'a list of unchecked entries': ({head}) =>
+    head.get('/flagged-entries').expect(200),
+  'a list of checked entries': ({head}) =>
+    head.get('/flagged-entries?status=checked').expect(200),
   'an upload': ({agent}) => addPhoto(agent),
   "a customer's photo": ({agent, photoKey}) =>
     agent.get(`/media/${photoKey}`).expect(200),

@@ -1,4 +1,4 @@
-import type {DayTotals} from '@dinavaravu/domain';
+import {canReviewDay, type DayTotals} from '@dinavaravu/domain';
 import type {StaffContext} from '../../context';
 import {
   daySessionRepository,
@@ -25,6 +25,15 @@ function assertTotalsUnchanged(
   }
 }
 
+export function assertReviewer({staff}: StaffContext, agentId: string): void {
+  if (!canReviewDay(staff, agentId)) {
+    throw new ApiError(
+      'own_close',
+      `Head ${staff.id} cannot review their own day session.`,
+    );
+  }
+}
+
 export function reviewSubmission(
   context: StaffContext,
   id: string,
@@ -32,12 +41,7 @@ export function reviewSubmission(
 ): SubmissionRow {
   const before = submissionRepository.getById(context, id);
   const session = daySessionRepository.getById(context, before.daySessionId);
-  if (session.agentId === context.staff.id && context.staff.role !== 'owner') {
-    throw new ApiError(
-      'own_close',
-      `A head cannot review their own day session ${session.id}.`,
-    );
-  }
+  assertReviewer(context, session.agentId);
   const isApproval = review.decision === 'approved';
   const rejectReason = isApproval ? null : review.rejectReason;
   if (
