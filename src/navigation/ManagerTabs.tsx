@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAwaitingReviewCount} from '../features/dashboard/useDashboard';
 import {AssignScreen} from '../screens/Manager/AssignScreen';
 import {CloseReviewScreen} from '../screens/Manager/CloseReviewScreen';
 import {CustomersScreen} from '../screens/Manager/CustomersScreen';
@@ -19,6 +20,7 @@ const Tab = createBottomTabNavigator<ManagerTabParamList>();
 
 export const ManagerTabs: FC = () => {
   const {t} = useTranslation();
+  const awaitingReviewCount = useAwaitingReviewCount();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={renderTabBar}>
       <Tab.Screen
@@ -39,7 +41,10 @@ export const ManagerTabs: FC = () => {
       <Tab.Screen
         name="CloseReview"
         component={CloseReviewScreen}
-        options={createTabOptions(t('tabs.closeReview'), ClipboardCheck)}
+        options={{
+          ...createTabOptions(t('tabs.closeReview'), ClipboardCheck),
+          tabBarBadge: awaitingReviewCount,
+        }}
       />
       <Tab.Screen
         name="Settings"

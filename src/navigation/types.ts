@@ -1,3 +1,4 @@
+import type {SessionStatus} from '@dinavaravu/domain';
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {
   CompositeScreenProps,
@@ -38,7 +39,7 @@ export type ManagerTabParamList = {
   Dashboard: undefined;
   Assign: undefined;
   Customers: undefined;
-  CloseReview: undefined;
+  CloseReview: {status?: SessionStatus} | undefined;
   Settings: undefined;
 };
 

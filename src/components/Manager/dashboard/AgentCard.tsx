@@ -1,0 +1,66 @@
+import {formatPaise} from '@dinavaravu/domain';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../../api/types';
+import {useDateFormat} from '../../../hooks/useDateFormat';
+import {Badge, Card, ProgressBar, Row, Text} from '../../ui';
+import {AgentHeading} from '../review/AgentHeading';
+import {CloseStatusBadge} from '../review/CloseStatusBadge';
+
+type Props = {
+  agent: Schemas['AgentProgress'];
+  nowMs: number;
+  onPress: () => void;
+};
+
+export const AgentCard: FC<Props> = ({agent, nowMs, onPress}) => {
+  const {t} = useTranslation();
+  const {formatRelativeTime} = useDateFormat();
+  const {visitedCount, customerCount, skippedCount, noLocationCount} = agent;
+  return (
+    <Card onPress={onPress}>
+      <AgentHeading
+        name={agent.name}
+        subtitle={
+          agent.lastSyncedAt
+            ? t('dashboard.synced', {
+                age: formatRelativeTime(agent.lastSyncedAt, nowMs),
+              })
+            : t('dashboard.neverSynced')
+        }
+        amount={agent.cashCollected + agent.upiCollected}
+        amountCaption={t('dashboard.ofDue', {
+          amount: formatPaise(agent.targetAmount),
+        })}
+      />
+      <ProgressBar
+        value={visitedCount}
+        total={customerCount}
+        label={t('dashboard.visits')}
+      />
+      <Row isWrapping gap="xs" justify="space-between">
+        <Text variant="caption" weight="medium">
+          {t('dashboard.visitsDone', {visitedCount, customerCount})}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {t('dashboard.byMethod', {
+            cash: formatPaise(agent.cashCollected),
+            upi: formatPaise(agent.upiCollected),
+          })}
+        </Text>
+      </Row>
+      <Row isWrapping>
+        <CloseStatusBadge status={agent.dayStatus} />
+        {skippedCount > 0 && (
+          <Badge label={t('dashboard.skips', {count: skippedCount})} />
+        )}
+        {noLocationCount > 0 && (
+          <Badge
+            tone="warning"
+            label={t('dashboard.noLocation', {entryCount: noLocationCount})}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+};

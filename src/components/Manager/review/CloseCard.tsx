@@ -1,0 +1,47 @@
+import {getDayStatus} from '@dinavaravu/domain';
+import {type FC, memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../../api/types';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useDateFormat} from '../../../hooks/useDateFormat';
+import {Badge, Card, Row} from '../../ui';
+import {AgentHeading} from './AgentHeading';
+import {CloseStatusBadge} from './CloseStatusBadge';
+import {VarianceBadge} from './VarianceBadge';
+
+type Props = {close: Schemas['CloseSummary']; today: string};
+
+export const CloseCard: FC<Props> = memo(({close, today}) => {
+  const {t} = useTranslation();
+  const {formatDay} = useDateFormat();
+  const {navigate} = useAppNavigation();
+  const status = getDayStatus(close);
+  return (
+    <Card onPress={() => navigate('DayDetail', {daySessionId: close.id})}>
+      <AgentHeading
+        name={close.agentName}
+        subtitle={
+          close.date === today ? t('common.today') : formatDay(close.date)
+        }
+        amount={close.totals.cashCollected + close.totals.expectedUpi}
+        amountCaption={t('review.collected')}
+      />
+      <Row isWrapping>
+        {status === 'open' && close.date < today ? (
+          <Badge tone="warning" label={t('review.neverClosed')} />
+        ) : (
+          <CloseStatusBadge
+            status={status}
+            isSelfApproved={close.isSelfApproved}
+          />
+        )}
+        {close.variance !== null && (
+          <VarianceBadge hasAmount variance={close.variance} />
+        )}
+        {close.hasChangedTotals && (
+          <Badge tone="warning" label={t('review.changedAfterApproval')} />
+        )}
+      </Row>
+    </Card>
+  );
+});
