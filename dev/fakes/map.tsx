@@ -45,15 +45,16 @@ const Streets: FC<{onClick: (event: MouseEvent) => void}> = ({onClick}) => (
 
 const FakeMapView: FC<MapViewProps> = ({
   markers,
+  initialPositions = markers,
   initialCenter,
   onMarkerPress,
   onMapPress,
 }) => {
   const [size, setSize] = useState<Size | null>(null);
-  const [initialPositions] = useState(
-    markers.length === 0 && initialCenter ? [initialCenter] : markers,
+  const [fittedPositions] = useState(
+    markers.length === 0 && initialCenter ? [initialCenter] : initialPositions,
   );
-  const projection = size && createProjection(initialPositions, size);
+  const projection = size && createProjection(fittedPositions, size);
 
   const reportMapPress = (event: MouseEvent) => {
     const {left, top} = event.currentTarget.getBoundingClientRect();
@@ -80,6 +81,7 @@ const FakeMapView: FC<MapViewProps> = ({
             left: x - PIN_SIZE / 2,
             top: y - PIN_SIZE / 2,
             backgroundColor: marker.backgroundColor,
+            zIndex: marker.isRaised ? 1 : 0,
           };
           const labelStyle = {
             color: marker.labelColor,

@@ -9,11 +9,15 @@ export type MapMarker = Coordinates & {
   label: string;
   backgroundColor: string;
   labelColor: string;
+  /** Draws the pin above its neighbours. */
+  isRaised?: boolean;
 };
 
 export type MapViewProps = {
   /** The initial viewport fits these. Without markers it shows Tamil Nadu. */
   markers: MapMarker[];
+  /** Fits the initial viewport to these instead of to all markers. */
+  initialPositions?: Coordinates[];
   /** Centres the initial viewport at street level when there are no markers. */
   initialCenter?: Coordinates;
   onMarkerPress?: (markerId: string) => void;

@@ -80,7 +80,11 @@ export const Button: FC<Props> = ({
         {isLoading ? (
           <ActivityIndicator aria-hidden color={color} />
         ) : (
-          Icon && <Icon color={color} size={sizes.icon} />
+          Icon && (
+            <Column>
+              <Icon color={color} size={sizes.icon} />
+            </Column>
+          )
         )}
         <Text
           variant={isLink ? 'label' : 'heading'}

@@ -22,7 +22,8 @@ export const Row: FC<Props> = ({
     flexWrap: isWrapping ? 'wrap' : 'nowrap',
     alignItems: align,
     justifyContent: justify,
-    gap: spacing[gap],
+    columnGap: spacing[gap],
+    rowGap: spacing[gap],
   };
   return <View {...viewProps} style={[rowStyle, style]} />;
 };

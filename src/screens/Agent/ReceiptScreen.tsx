@@ -79,7 +79,11 @@ export const ReceiptScreen: FC<AppScreenProps<'Receipt'>> = ({route}) => {
       actions={
         <Badge
           {...SYNC_STATUS_STYLES[syncState]}
-          label={t(`domain.syncState.${syncState}`)}
+          label={t(
+            syncState === 'pending'
+              ? 'receipt.pendingSync'
+              : `domain.syncState.${syncState}`,
+          )}
         />
       }
     />

@@ -132,6 +132,7 @@ export const RouteScreen: FC<AgentTabProps<'Route'>> = ({navigation}) => {
             items={items}
             filter={filter}
             query={query}
+            nextCustomerId={nextCustomerId}
             header={listHeader}
             renderStop={renderStop}
           />

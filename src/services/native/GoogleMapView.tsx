@@ -15,12 +15,13 @@ const getPinKey = (marker: MapMarker): string =>
 
 export const GoogleMapView = ({
   markers,
+  initialPositions = markers,
   initialCenter,
   onMarkerPress,
   onMapPress,
 }: MapViewProps): ReactElement => {
   const [initialRegion] = useState(() =>
-    getInitialRegion(markers, initialCenter),
+    getInitialRegion(initialPositions, initialCenter),
   );
 
   const reportMapPress = ({latitude, longitude}: LatLng): void =>

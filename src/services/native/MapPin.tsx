@@ -17,6 +17,7 @@ export const MapPin = memo(
     label,
     backgroundColor,
     labelColor,
+    isRaised,
   }: MapMarker): ReactElement => {
     // The map rasterizes a tracked marker on every frame, so tracking ends once the pin is drawn.
     const [isTrackingChanges, setIsTrackingChanges] = useState(true);
@@ -38,6 +39,7 @@ export const MapPin = memo(
       <Marker
         identifier={id}
         coordinate={{latitude: lat, longitude: lng}}
+        zIndex={isRaised ? 1 : 0}
         title={title}
         accessibilityLabel={title}
         tracksViewChanges={isTrackingChanges}>

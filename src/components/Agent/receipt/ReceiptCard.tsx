@@ -58,13 +58,6 @@ export const ReceiptCard: FC<Props> = ({receipt, isNew}) => {
           />
         )}
       </Column>
-      <Divider isDashed />
-      <Text variant="heading" align="center">
-        {receipt.businessName}
-      </Text>
-      {listReceiptDetails(receipt, t, language).map(field => (
-        <SummaryLine key={field.label} {...field} />
-      ))}
       {!isVoided && (
         <>
           <Divider isDashed />
@@ -75,6 +68,13 @@ export const ReceiptCard: FC<Props> = ({receipt, isNew}) => {
           />
         </>
       )}
+      <Divider isDashed />
+      <Text variant="heading" align="center">
+        {receipt.businessName}
+      </Text>
+      {listReceiptDetails(receipt, t, language).map(field => (
+        <SummaryLine key={field.label} {...field} />
+      ))}
     </Card>
   );
 };

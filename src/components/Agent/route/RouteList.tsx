@@ -6,8 +6,10 @@ import {
   useCallback,
   useEffect,
   useRef,
+  useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
 import {
   isRouteStop,
   type RouteFilter,
@@ -21,19 +23,24 @@ type Props = {
   items: RouteItem[];
   filter: RouteFilter;
   query: string;
+  nextCustomerId?: string;
   header: ReactElement;
   renderStop: (stop: RouteStop) => ReactElement;
 };
+
+const FIRST_SCREEN_ITEM_COUNT = 4;
 
 const getItemKey = (item: RouteItem): string =>
   isRouteStop(item) ? item.customer.id : item.line.id;
 const getItemType = (item: RouteItem): string =>
   isRouteStop(item) ? 'stop' : 'line';
 
+/** Opens at the next stop, and returns to the top when the filter or the query changes. */
 export const RouteList: FC<Props> = ({
   items,
   filter,
   query,
+  nextCustomerId,
   header,
   renderStop,
 }) => {
@@ -41,8 +48,19 @@ export const RouteList: FC<Props> = ({
   const refreshProps = useSyncRefresh();
   const listRef = useRef<FlashListRef<RouteItem>>(null);
 
+  const shownCriteria = useRef({filter, query});
+  const [initialScrollIndex] = useState(() => {
+    const nextIndex = items.findIndex(
+      item => getItemKey(item) === nextCustomerId,
+    );
+    return nextIndex > FIRST_SCREEN_ITEM_COUNT ? nextIndex - 1 : undefined;
+  });
+
   useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
+    if (!shallowEqual(shownCriteria.current, {filter, query})) {
+      shownCriteria.current = {filter, query};
+      listRef.current?.scrollToOffset({offset: 0, animated: false});
+    }
   }, [filter, query]);
 
   const renderItem = useCallback<ListRenderItem<RouteItem>>(
@@ -79,6 +97,7 @@ export const RouteList: FC<Props> = ({
       {...refreshProps}
       ref={listRef}
       data={items}
+      initialScrollIndex={initialScrollIndex}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={renderItem}

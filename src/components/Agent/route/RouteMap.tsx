@@ -13,6 +13,9 @@ import type {MapMarker} from '../../../services/map';
 import {colors, radii, shadows, spacing, tones} from '../../../theme';
 import {Badge} from '../../ui';
 
+/** The map opens on this many stops to each side, because a whole route's pins cover each other. */
+const NEARBY_STOP_COUNT = 6;
+
 const PIN_COLORS = {
   selected: {backgroundColor: colors.brand, labelColor: colors.text},
   pending: {backgroundColor: colors.summary, labelColor: colors.textInverse},
@@ -34,10 +37,12 @@ export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
   const {MapView} = useServices().map;
   const [pressedId, setPressedId] = useState<string>();
   const stops = useMemo(() => items.filter(isRouteStop), [items]);
+  const startIndex = Math.max(
+    stops.findIndex(({customer}) => customer.id === nextCustomerId),
+    0,
+  );
   const selectedStop =
-    stops.find(({customer}) => customer.id === pressedId) ??
-    stops.find(({customer}) => customer.id === nextCustomerId) ??
-    stops[0];
+    stops.find(({customer}) => customer.id === pressedId) ?? stops[startIndex];
 
   const markers = useMemo(
     () =>
@@ -49,6 +54,7 @@ export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
               ...coordinates,
               ...PIN_COLORS[stop === selectedStop ? 'selected' : status],
               id: customer.id,
+              isRaised: stop === selectedStop,
               label: String(customer.routeOrder),
               title: `${customer.name}, ${t(`route.filter.${status}`)}`,
             }
@@ -56,12 +62,26 @@ export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
       }),
     [stops, selectedStop, t],
   );
+  const nearbyPositions = stops
+    .slice(
+      Math.max(startIndex - NEARBY_STOP_COUNT, 0),
+      startIndex + NEARBY_STOP_COUNT + 1,
+    )
+    .flatMap(({customer}) => getCoordinates(customer) ?? []);
   const unpinnedCount = stops.length - markers.length;
 
   return (
     <View style={styles.container}>
       <View style={styles.map}>
-        <MapView markers={markers} onMarkerPress={setPressedId} />
+        {/* The key moves the viewport along with the next stop or the first search result. */}
+        <MapView
+          key={stops[startIndex]?.customer.id}
+          markers={markers}
+          initialPositions={
+            nearbyPositions.length > 0 ? nearbyPositions : markers
+          }
+          onMarkerPress={setPressedId}
+        />
       </View>
       {unpinnedCount > 0 && (
         <View style={styles.notice}>

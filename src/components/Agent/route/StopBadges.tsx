@@ -2,16 +2,20 @@ import {formatPaise} from '@dinavaravu/domain';
 import type {TFunction} from 'i18next';
 import type {ComponentProps, FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {isVisitNeeded, type RouteStop} from '../../../features/route/routeStop';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import type {SyncState} from '../../../store/outboxItem';
-import {spacing} from '../../../theme';
 import {describeEntry, ENTRY_KIND_STYLES} from '../../common/recordStyles';
 import {SYNC_STATUS_STYLES} from '../../common/SyncBadge';
 import {Badge, Row} from '../../ui';
 
-type Props = {stop: RouteStop; isNext: boolean; syncState?: SyncState};
+type Props = {
+  stop: RouteStop;
+  isNext: boolean;
+  syncState?: SyncState;
+  style: StyleProp<ViewStyle>;
+};
 type BadgeProps = ComponentProps<typeof Badge>;
 
 /** One badge per distinct outcome. A payment hides an earlier skip of the same loan. */
@@ -22,7 +26,14 @@ function listOutcomeBadges(t: TFunction, stop: RouteStop): BadgeProps[] {
     ),
   );
   const kindsByLabel = new Map(
-    entries.map(entry => [describeEntry(t, entry), entry.kind]),
+    entries.map(entry => [
+      entry.skipReason
+        ? t('route.skippedBecause', {
+            reason: t(`domain.skipReason.${entry.skipReason}`),
+          })
+        : describeEntry(t, entry),
+      entry.kind,
+    ]),
   );
   return [...kindsByLabel].map(([label, kind]) => ({
     label,
@@ -30,7 +41,7 @@ function listOutcomeBadges(t: TFunction, stop: RouteStop): BadgeProps[] {
   }));
 }
 
-export const StopBadges: FC<Props> = ({stop, isNext, syncState}) => {
+export const StopBadges: FC<Props> = ({stop, isNext, syncState, style}) => {
   const {t} = useTranslation();
   const {formatDayMonth} = useDateFormat();
   const [nextDueDate] = stop.loans
@@ -69,7 +80,7 @@ export const StopBadges: FC<Props> = ({stop, isNext, syncState}) => {
 
   return (
     badges.length > 0 && (
-      <Row isWrapping gap="xs" style={styles.badges}>
+      <Row isWrapping gap="xs" style={style}>
         {badges.map(badge => (
           <Badge key={badge.label} {...badge} />
         ))}
@@ -77,5 +88,3 @@ export const StopBadges: FC<Props> = ({stop, isNext, syncState}) => {
     )
   );
 };
-
-const styles = StyleSheet.create({badges: {marginTop: spacing.xs}});

@@ -7,7 +7,7 @@ import type {RouteStop} from '../../../features/route/routeStop';
 import {isQuickCollectable} from '../../../features/visit/thunks';
 import {useAppSelector} from '../../../store/hooks';
 import type {SyncState} from '../../../store/outboxItem';
-import {colors, radii, spacing} from '../../../theme';
+import {colors, radii, sizes, spacing} from '../../../theme';
 import {ENTRY_KIND_STYLES} from '../../common/recordStyles';
 import {
   AmountText,
@@ -24,6 +24,8 @@ const VISITED_STYLES = {
   collected: ENTRY_KIND_STYLES.full,
   skipped: ENTRY_KIND_STYLES.skip,
 };
+
+const TILE_GAP = 10;
 
 type Props = {
   stop: RouteStop;
@@ -42,60 +44,73 @@ export const StopRow = memo<Props>(
     const hasCollectButton =
       onCollect !== undefined && isQuickCollectable(stop);
     const isCollected = stop.status === 'collected';
+    const badgeProps = {stop, isNext, syncState};
 
     return (
       <Card isHighlighted={isNext} style={styles.card}>
-        <Touchable onPress={() => onOpen(id)} style={styles.content}>
-          {stop.status === 'pending' ? (
-            <IconTile
-              text={String(routeOrder)}
-              tone={isNext ? 'accent' : 'neutral'}
-            />
-          ) : (
-            <IconTile {...VISITED_STYLES[stop.status]} />
-          )}
-          <Column isFlexible>
-            <Row isWrapping align="flex-start" style={styles.textRow}>
-              <Text variant="heading" style={styles.name}>
-                {name}
-              </Text>
+        <Row align="flex-start" gap="xs">
+          <Touchable onPress={() => onOpen(id)} style={styles.content}>
+            {stop.status === 'pending' ? (
+              <IconTile
+                text={String(routeOrder)}
+                tone={isNext ? 'accent' : 'neutral'}
+              />
+            ) : (
+              <IconTile {...VISITED_STYLES[stop.status]} />
+            )}
+            <Column isFlexible>
+              <Row isWrapping align="flex-start" style={styles.textRow}>
+                <Text variant="heading" style={styles.name}>
+                  {name}
+                </Text>
+                {!hasCollectButton && (
+                  <AmountText
+                    variant="heading"
+                    tone={isCollected ? 'success' : 'default'}
+                    paise={isCollected ? stop.collectedAmount : stop.dueAmount}
+                  />
+                )}
+              </Row>
+              <Row
+                isWrapping
+                justify={hasCollectButton ? 'flex-start' : 'space-between'}
+                style={styles.textRow}>
+                <Text variant="caption" tone="secondary">
+                  {line?.area || line?.name}
+                </Text>
+                <Text variant="caption" tone="secondary">
+                  {stop.outstanding > 0
+                    ? t('route.balance', {
+                        amount: formatPaise(stop.outstanding),
+                      })
+                    : t('domain.loanClosed')}
+                </Text>
+              </Row>
               {!hasCollectButton && (
-                <AmountText
-                  variant="heading"
-                  tone={isCollected ? 'success' : 'default'}
-                  paise={isCollected ? stop.collectedAmount : stop.dueAmount}
-                />
+                <StopBadges {...badgeProps} style={styles.badges} />
               )}
-            </Row>
-            <Row isWrapping justify="space-between" style={styles.textRow}>
-              <Text variant="caption" tone="secondary">
-                {line?.area || line?.name}
-              </Text>
-              <Text variant="caption" tone="secondary">
-                {stop.outstanding > 0
-                  ? t('route.balance', {amount: formatPaise(stop.outstanding)})
-                  : t('domain.loanClosed')}
-              </Text>
-            </Row>
-            <StopBadges stop={stop} isNext={isNext} syncState={syncState} />
-          </Column>
-        </Touchable>
-        {hasCollectButton && (
-          // The key stops a recycled row from passing a touch in progress to another customer.
-          <Touchable
-            key={id}
-            aria-label={t('route.collectFrom', {
-              name,
-              amount: formatPaise(stop.dueAmount),
-            })}
-            onPress={() => onCollect(id)}
-            style={styles.collectButton}>
-            <AmountText
-              tone="inverse"
-              weight="semiBold"
-              paise={stop.dueAmount}
-            />
+            </Column>
           </Touchable>
+          {hasCollectButton && (
+            // The key stops a recycled row from passing a touch in progress to another customer.
+            <Touchable
+              key={id}
+              aria-label={t('route.collectFrom', {
+                name,
+                amount: formatPaise(stop.dueAmount),
+              })}
+              onPress={() => onCollect(id)}
+              style={styles.collectButton}>
+              <AmountText
+                tone="inverse"
+                weight="semiBold"
+                paise={stop.dueAmount}
+              />
+            </Touchable>
+          )}
+        </Row>
+        {hasCollectButton && (
+          <StopBadges {...badgeProps} style={styles.badgesUnderButton} />
         )}
       </Card>
     );
@@ -103,20 +118,27 @@ export const StopRow = memo<Props>(
 );
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'flex-start', gap: 0, padding: 0},
+  card: {gap: 0, padding: 0},
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: 10,
+    gap: TILE_GAP,
     padding: spacing.md,
   },
   textRow: {rowGap: 0},
   name: {flexGrow: 1, flexShrink: 1, flexBasis: 112},
+  badges: {marginTop: spacing.xs},
+  badgesUnderButton: {
+    marginTop: -spacing.sm,
+    paddingLeft: spacing.md + sizes.tile + TILE_GAP,
+    paddingRight: spacing.md,
+    paddingBottom: spacing.md,
+  },
   collectButton: {
     justifyContent: 'center',
-    marginRight: spacing.md,
-    marginVertical: spacing.md,
+    margin: spacing.md,
+    marginLeft: -spacing.xs,
     paddingHorizontal: spacing.md,
     backgroundColor: colors.action,
     borderRadius: radii.chip,

@@ -5,7 +5,13 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {PhotoThumbnail} from '../../common/PhotoThumbnail';
-import {ListCard, ListRow, SwitchRow, useFormField} from '../../ui';
+import {
+  ListCard,
+  ListRow,
+  SectionHeader,
+  SwitchRow,
+  useFormField,
+} from '../../ui';
 
 type Props = {customer: Schemas['Customer']; isRecordable: boolean};
 
@@ -18,30 +24,32 @@ export const CustomerLocation: FC<Props> = ({customer, isRecordable}) => {
 
   return (
     (hasDetails || isPinOffered) && (
-      <ListCard>
-        {hasDetails && (
-          <ListRow
-            icon={MapPin}
-            leading={
-              photoKey ? (
-                <PhotoThumbnail photoKey={photoKey} label={name} />
-              ) : null
-            }
-            title={address || name}
-            titleTone="secondary"
-          />
-        )}
-        {isPinOffered && (
-          <SwitchRow
-            icon={MapPinPlus}
-            tone="info"
-            label={t('visit.savePin')}
-            description={t('visit.savePinHint')}
-            isOn={value}
-            onChange={setValue}
-          />
-        )}
-      </ListCard>
+      <>
+        <SectionHeader title={t('visit.address')} />
+        <ListCard>
+          {hasDetails && (
+            <ListRow
+              icon={MapPin}
+              leading={
+                photoKey ? (
+                  <PhotoThumbnail photoKey={photoKey} label={name} />
+                ) : null
+              }
+              title={address || name}
+            />
+          )}
+          {isPinOffered && (
+            <SwitchRow
+              icon={MapPinPlus}
+              tone="info"
+              label={t('visit.savePin')}
+              description={t('visit.savePinHint')}
+              isOn={value}
+              onChange={setValue}
+            />
+          )}
+        </ListCard>
+      </>
     )
   );
 };

@@ -3,6 +3,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RouteLoan} from '../../../features/route/routeStop';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {describeSchedule} from '../../common/describeSchedule';
 import {
   Badge,
   Figure,
@@ -11,7 +12,6 @@ import {
   ProgressBar,
   SummaryCard,
 } from '../../ui';
-import {describeSchedule} from './describeSchedule';
 
 type Props = {loan: RouteLoan; date: string};
 

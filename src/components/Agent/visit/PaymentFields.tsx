@@ -11,7 +11,6 @@ import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {readAmount} from '../../../features/forms/fieldSchemas';
 import type {RouteLoan} from '../../../features/route/routeStop';
 import type {VisitValues} from '../../../features/visit/visitForm';
 import {spacing} from '../../../theme';
@@ -19,7 +18,7 @@ import {PhotoField} from '../../common/PhotoField';
 import {PAYMENT_METHOD_STYLES} from '../../common/recordStyles';
 import {
   Button,
-  Chip,
+  ChipRow,
   FormAmountField,
   FormOptionGroup,
   FormTextField,
@@ -47,17 +46,15 @@ export const PaymentFields: FC<Props> = ({loan, onChangeKind}) => {
       {isAboveDue && (
         <>
           <FormAmountField name="amount" label={t('receipt.amount')} />
-          <Row isWrapping style={styles.wrappingRow}>
-            {shortcuts.map(({name, amount}) => (
-              <Chip
-                key={name}
-                label={t(`visit.shortcut.${name}`)}
-                accessibilityLabel={`${t(`visit.shortcut.${name}`)}, ${formatPaise(amount)}`}
-                isSelected={amount === readAmount(values.amount)}
-                onPress={() => setFieldValue('amount', toAmountInput(amount))}
-              />
-            ))}
-          </Row>
+          <ChipRow
+            label={t('visit.payingMore')}
+            options={shortcuts.map(({name, amount}) => ({
+              value: toAmountInput(amount),
+              label: t(`visit.shortcut.${name}`),
+            }))}
+            value={values.amount}
+            onChange={amount => setFieldValue('amount', amount)}
+          />
         </>
       )}
       <FormOptionGroup
@@ -85,7 +82,7 @@ export const PaymentFields: FC<Props> = ({loan, onChangeKind}) => {
       {isPhotoProminent && (
         <PhotoField name="proofKey" label={t('visit.photo')} />
       )}
-      <Row isWrapping justify="space-between" style={styles.wrappingRow}>
+      <Row isWrapping justify="space-between" style={styles.links}>
         {values.kind !== 'partial' && shortcuts.length > 0 && (
           <Button
             variant="link"
@@ -109,5 +106,5 @@ export const PaymentFields: FC<Props> = ({loan, onChangeKind}) => {
 
 const styles = StyleSheet.create({
   // The touch targets are taller than their content.
-  wrappingRow: {rowGap: 0, marginVertical: -spacing.xs},
+  links: {rowGap: 0, marginVertical: -spacing.xs},
 });
