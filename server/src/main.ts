@@ -1,8 +1,8 @@
 import {once} from 'node:events';
 import type {Server} from 'node:http';
-import {pino} from 'pino';
 import {createAppContext, createAppWithContext} from './app';
 import {createAppConfig, parseEnvironment} from './config';
+import {createLogger} from './createLogger';
 import {openDatabase} from './db/openDatabase';
 import {generateCode} from './modules/auth/codes';
 import {createSmtpCodeSender} from './modules/auth/codeSender';
@@ -34,7 +34,7 @@ function closeServer(server: Server): void {
 
 async function main(): Promise<void> {
   const environment = parseEnvironment(process.env);
-  const logger = pino({level: environment.LOG_LEVEL});
+  const logger = createLogger(environment.LOG_LEVEL);
   const unlockDirectory = lockDataDirectory(environment.DATA_DIRECTORY);
   assertNoInterruptedRestore(environment.DATA_DIRECTORY);
   const dataPaths = getDataPaths(environment.DATA_DIRECTORY);
