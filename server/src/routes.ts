@@ -15,6 +15,7 @@ import {lineRoutes} from './modules/lines/routes';
 import {loanAccountRoutes} from './modules/loanAccounts/routes';
 import {loanHistoryRoutes} from './modules/loanHistory/routes';
 import {mediaRoutes} from './modules/media/routes';
+import {reportRoutes} from './modules/reports/routes';
 import {staffRoutes} from './modules/staff/routes';
 import {submissionRoutes} from './modules/submissions/routes';
 import {subscriptionRoutes} from './modules/subscription/routes';
@@ -40,6 +41,7 @@ export const routes: Route[] = [
   ...loanAccountRoutes,
   ...loanHistoryRoutes,
   ...mediaRoutes,
+  ...reportRoutes,
   ...staffRoutes,
   ...submissionRoutes,
   ...subscriptionRoutes,

@@ -1,0 +1,136 @@
+import {
+  addDays,
+  buildLoanSchedule,
+  calculateArrears,
+  calculateLoanBalance,
+  getBusinessDate,
+  listTargetAmounts,
+  sumAmounts,
+} from '@dinavaravu/domain';
+import type {StaffContext} from '../../context';
+import {customerRepository, loanAccountRepository} from '../../db/repositories';
+import type {LoanAccountRow} from '../../db/schema';
+import {createLineHistoryGetter} from './lineHistory';
+import {
+  type DatedAmount,
+  listLoanAdjustments,
+  listPaymentsSince,
+  listRangeLoanIds,
+} from './loanQueries';
+import type {OverdueAccount, ReportFilter} from './schemas';
+import {iterateInTimeSlices} from './timeSlicing';
+
+type LoanReplay = {
+  targets: DatedAmount[];
+  /** At the end of the range. Null for a loan that had been deleted by then. */
+  balance: Pick<
+    OverdueAccount,
+    'outstanding' | 'overdueAmount' | 'daysPastDue'
+  > | null;
+};
+
+/** A loan's part of a report. */
+export type LoanPosition = {
+  lineId: string;
+  targets: (DatedAmount & {agentId: string | null})[];
+  /** Null if the loan is deleted, or on another agent's line, at the end of the range. */
+  account: OverdueAccount | null;
+};
+
+/** Works back from the loan's current `paidAmount`, so it reads no entry from before the range. */
+function replayLoan(
+  context: StaffContext,
+  loan: LoanAccountRow,
+  {from, to}: ReportFilter,
+): LoanReplay {
+  const payments = listPaymentsSince(context, loan.id, from);
+  const adjustments = listLoanAdjustments(context, loan.id);
+  const reductions = [...payments, ...adjustments];
+  const schedule = buildLoanSchedule(loan, context.business.holidayDates);
+  const deletedDate =
+    loan.deletedAt && getBusinessDate(Date.parse(loan.deletedAt));
+  const isDeletedBy = (date: string): boolean =>
+    deletedDate !== null && deletedDate <= date;
+  const isOnRoute = (date: string): boolean =>
+    date >= loan.createdDate &&
+    (!isDeletedBy(date) || payments.some(payment => payment.date === date));
+
+  // Unlike a payment, an adjustment lowers the target of its own date.
+  const targetReductions = [
+    ...payments,
+    ...adjustments.map(({date, amount}) => ({date: addDays(date, -1), amount})),
+  ].sort((first, second) => first.date.localeCompare(second.date));
+  const targets = listTargetAmounts(
+    schedule,
+    loan.paidAmount - sumAmounts(reductions),
+    targetReductions,
+  )
+    .filter(
+      ({dueDate, amount}) =>
+        amount > 0 && dueDate >= from && dueDate <= to && isOnRoute(dueDate),
+    )
+    .map(({dueDate, amount}) => ({date: dueDate, amount}));
+  if (isDeletedBy(to)) {
+    return {targets, balance: null};
+  }
+  const paidAmount =
+    loan.paidAmount - sumAmounts(reductions.filter(({date}) => date > to));
+  const {outstanding} = calculateLoanBalance({
+    totalPayable: loan.totalPayable,
+    paidAmount,
+  });
+  return {
+    targets,
+    balance: {outstanding, ...calculateArrears(schedule, paidAmount, to)},
+  };
+}
+
+/** A loan counts on the line that its customer is on now. */
+export async function* iterateLoanPositions(
+  context: StaffContext,
+  filter: ReportFilter,
+): AsyncGenerator<LoanPosition> {
+  const getLineHistory = createLineHistoryGetter(context, filter.from);
+  const isFilteredAgent = (agentId: string | null): boolean =>
+    !filter.agentId || agentId === filter.agentId;
+
+  for await (const id of iterateInTimeSlices(
+    listRangeLoanIds(context, filter),
+  )) {
+    // No await separates reading the loan from reading its payments, so the two agree.
+    const loan = loanAccountRepository.getById(context, id);
+    const {lineId, name, phone} = customerRepository.getById(
+      context,
+      loan.customerId,
+    );
+    if (filter.lineId && lineId !== filter.lineId) {
+      continue;
+    }
+    const line = getLineHistory(lineId);
+    const {targets, balance} = replayLoan(context, loan, filter);
+    const {accountNumber, instalmentAmount} = loan;
+    yield {
+      lineId,
+      targets: targets
+        .map(({date, amount}) => ({
+          date,
+          amount,
+          agentId: line.findAgentId(date),
+        }))
+        .filter(({agentId}) => isFilteredAgent(agentId)),
+      account:
+        balance && isFilteredAgent(line.findResponsibleAgentId(filter.to))
+          ? {
+              id,
+              accountNumber,
+              instalmentAmount,
+              customerName: name,
+              phone,
+              lineId,
+              lineName: line.name,
+              ...balance,
+            }
+          : null,
+    };
+  }
+}
