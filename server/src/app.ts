@@ -9,6 +9,7 @@ import {mountRoute} from './http/mountRoute';
 import {handleError} from './middleware/handleError';
 import {mountRateLimits} from './middleware/rateLimits';
 import {createRequestLogger} from './middleware/requestLogger';
+import {mountPages} from './modules/pages/mountPages';
 import {createSyncActivity} from './modules/sync/syncActivity';
 import {routes} from './routes';
 
@@ -42,6 +43,7 @@ export function createAppWithContext(
   for (const route of [...routes, ...additionalRoutes]) {
     mountRoute(app, context, route);
   }
+  mountPages(app, context.config);
   app.use(request => {
     throw new ApiError(
       'not_found',

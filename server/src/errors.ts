@@ -19,6 +19,7 @@ export const ERROR_STATUSES = {
   owner_required: 403,
   own_close: 403,
   lapsed: 403,
+  deletion_pending: 403,
   not_found: 404,
   unknown_day_session: 404,
   unknown_loan_account: 404,

@@ -4,6 +4,7 @@ import {createAppContext, createAppWithContext} from './app';
 import {createAppConfig, parseEnvironment} from './config';
 import {createLogger} from './createLogger';
 import {openDatabase} from './db/openDatabase';
+import {startPurgeSchedule} from './modules/account/purge';
 import {generateCode} from './modules/auth/codes';
 import {createSmtpCodeSender} from './modules/auth/codeSender';
 import {
@@ -63,8 +64,10 @@ async function main(): Promise<void> {
     });
   }
   logger.info({address: server.address()}, 'Server started');
+  const stopPurgeSchedule = startPurgeSchedule(context);
 
   await once(server, 'close');
+  stopPurgeSchedule();
   context.syncActivity.flushSyncs();
   db.$client.close();
   unlockDirectory();

@@ -1,4 +1,6 @@
 import type {Route} from './http/defineRoute';
+import {accountRoutes} from './modules/account/routes';
+import {activityRoutes} from './modules/activity/routes';
 import {adjustmentRoutes} from './modules/adjustments/routes';
 import {assignmentRoutes} from './modules/assignments/routes';
 import {authRoutes} from './modules/auth/routes';
@@ -26,6 +28,8 @@ import {voidRoutes} from './modules/voids/routes';
 export const routes: Route[] = [
   ...syncRoutes,
   ...entryRoutes,
+  ...accountRoutes,
+  ...activityRoutes,
   ...adjustmentRoutes,
   ...assignmentRoutes,
   ...authRoutes,

@@ -20,6 +20,7 @@ export const businessSchema = z
     closedWeekdays: z.array(z.int()),
     holidayDates: z.array(z.string()),
     hasBilingualReceipts: z.boolean(),
+    deletionRequestedAt: z.string().nullable(),
     createdAt: z.string(),
   })
   .meta({id: 'Business'});

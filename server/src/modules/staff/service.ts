@@ -1,10 +1,16 @@
+import {hasActiveOwner} from '@dinavaravu/domain';
 import type {StaffContext} from '../../context';
 import {staffRepository} from '../../db/repositories';
 import type {StaffRow} from '../../db/schema';
+import type {BusinessContext} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {createAuditedWriter} from '../audit/auditedWriter';
 import {haveTokensExpired, revokeStaffTokens} from '../auth/tokens';
-import {assertValidPhone, ensureAuthUser} from '../auth/users';
+import {
+  assertValidPhone,
+  deleteUnusedAuthUser,
+  ensureAuthUser,
+} from '../auth/users';
 import type {StaffInput, StaffPatch} from './schemas';
 
 const staffWriter = createAuditedWriter(staffRepository, 'staff');
@@ -23,12 +29,8 @@ function claimPhone(context: StaffContext, phone: string): string {
   return ensureAuthUser(context, phone);
 }
 
-function assertHasActiveOwner(context: StaffContext): void {
-  if (
-    !staffRepository
-      .listRows(context)
-      .some(({role, active}) => role === 'owner' && active)
-  ) {
+export function assertHasActiveOwner(context: BusinessContext): void {
+  if (!hasActiveOwner(staffRepository.listRows(context))) {
     throw new ApiError(
       'last_owner',
       'The business must keep one active owner.',
@@ -70,6 +72,9 @@ export function patchStaff(
   }
   const changedMember = staffWriter.changeRow(context, member, values);
   assertHasActiveOwner(context);
+  if (values.authUserId && member.authUserId) {
+    deleteUnusedAuthUser(context.db, member.authUserId);
+  }
   return changedMember;
 }
 

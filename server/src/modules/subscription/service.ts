@@ -10,7 +10,14 @@ import {recordAuditEvent} from '../audit/service';
 import {updateBusiness} from '../businesses/service';
 import type {Subscription} from './schemas';
 
+/** A business that awaits its purge is read-only in the same way as a lapsed one. */
 export function assertNotLapsed({business, today}: StaffContext): void {
+  if (business.deletionRequestedAt) {
+    throw new ApiError(
+      'deletion_pending',
+      `Business ${business.id} is scheduled for deletion.`,
+    );
+  }
   if (getSubscriptionStatus(business, today) === 'lapsed') {
     throw new ApiError(
       'lapsed',
