@@ -3,6 +3,7 @@ import type {FC} from 'react';
 import {SplashView} from '../components/ui';
 import {useAuthState} from '../features/auth/useAuth';
 import {useLaunch} from '../features/auth/useLaunch';
+import {useStaffLanguageSync} from '../features/language/useStaffLanguageSync';
 import {selectCurrentStaff} from '../features/records/cacheSelectors';
 import {selectHasCache} from '../features/sync/selectors';
 import {WorkspaceProvider} from '../features/workspace/WorkspaceProvider';
@@ -14,6 +15,7 @@ import {ManagerNavigator} from './ManagerNavigator';
 import {useInitialState} from './useInitialState';
 
 const RoleNavigator: FC = () => {
+  useStaffLanguageSync();
   const role = useAppSelector(state =>
     selectHasCache(state) ? selectCurrentStaff(state).role : null,
   );

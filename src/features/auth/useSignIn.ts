@@ -28,6 +28,7 @@ type SignInSteps = {
     membership: Schemas['Membership'],
   ): Promise<void>;
   createBusiness(token: string, business: NewBusiness): Promise<void>;
+  deleteUnboundAccount(token: string): Promise<unknown>;
 };
 
 /** Online only. */
@@ -72,6 +73,8 @@ export const useSignIn = (): SignInSteps => {
         ),
       );
     },
+    deleteUnboundAccount: token =>
+      readResponse(createApiClient(services, {token}).DELETE('/account')),
     async createBusiness(token, body) {
       const api = createApiClient(services, {token});
       await completeSignIn(

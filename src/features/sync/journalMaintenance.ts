@@ -90,10 +90,21 @@ export const archiveCompletedItems =
     dispatch(deleteItems(completedItems));
   };
 
+/** Also deletes the photo of the file's item. */
+export const deleteJournalFile =
+  (file: JournalFile): AppThunk<Promise<void>> =>
+  async (_dispatch, _getState, {journal, services}) => {
+    const item = await journal.readItem(file);
+    if (item?.photo) {
+      await services.files.deleteFile(journal.getPhotoPath(item.photo.key));
+    }
+    await journal.deleteFile(file);
+  };
+
 /** Deletes the files and photos of items that left the outbox more than 7 days ago. */
 export const pruneJournal =
   (): AppThunk<Promise<void>> =>
-  async (_dispatch, getState, {journal, services}) => {
+  async (dispatch, getState, {journal}) => {
     const firstRetainedDate = addDays(
       selectBusinessDate(getState()),
       -RETENTION_DAYS,
@@ -102,11 +113,7 @@ export const pruneJournal =
       const isExpired =
         file.archivedDate !== null && file.archivedDate < firstRetainedDate;
       if (isExpired && !selectOutboxItem(getState(), file.sequence)) {
-        const item = await journal.readItem(file);
-        if (item?.photo) {
-          await services.files.deleteFile(journal.getPhotoPath(item.photo.key));
-        }
-        await journal.deleteFile(file);
+        await dispatch(deleteJournalFile(file));
       }
     }
   };

@@ -17,9 +17,12 @@ export const selectLastSyncedAtMs = (state: RootState): number | null =>
 export function selectReadOnlyCause({
   sync,
   cache,
-}: RootState): 'deactivated' | 'lapsed' | null {
+}: RootState): 'deactivated' | 'deletion_pending' | 'lapsed' | null {
   if (sync.isDeactivated) {
     return 'deactivated';
+  }
+  if (cache?.business.deletionRequestedAt) {
+    return 'deletion_pending';
   }
   return sync.isLapseReported || cache?.business.subscriptionStatus === 'lapsed'
     ? 'lapsed'

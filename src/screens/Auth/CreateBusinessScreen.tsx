@@ -5,6 +5,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {BusinessDefaultsFields} from '../../components/common/BusinessDefaultsFields';
+import {DeleteAccountButton} from '../../components/Settings/account/DeleteAccountButton';
 import {
   Banner,
   Button,
@@ -29,10 +30,11 @@ const validationSchema = object({
 });
 
 export const CreateBusinessScreen: FC<AuthScreenProps<'CreateBusiness'>> = ({
+  navigation,
   route,
 }) => {
   const {t} = useTranslation();
-  const {createBusiness} = useSignIn();
+  const {createBusiness, deleteUnboundAccount} = useSignIn();
   const getErrorMessage = useErrorMessage();
 
   const form = useFormik<NewBusiness>({
@@ -58,6 +60,11 @@ export const CreateBusinessScreen: FC<AuthScreenProps<'CreateBusiness'>> = ({
         false,
       );
     }
+  };
+
+  const deleteAccount = async (): Promise<void> => {
+    await deleteUnboundAccount(route.params.token);
+    navigation.reset({routes: [{name: 'Phone'}]});
   };
 
   return (
@@ -86,6 +93,7 @@ export const CreateBusinessScreen: FC<AuthScreenProps<'CreateBusiness'>> = ({
           autoComplete="name"
         />
         <BusinessDefaultsFields />
+        <DeleteAccountButton variant="link" onDelete={deleteAccount} />
       </Screen>
     </FormikProvider>
   );

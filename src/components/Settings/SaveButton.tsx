@@ -1,0 +1,19 @@
+import {useFormikContext} from 'formik';
+import Check from 'lucide-react-native/icons/check';
+import type {FC} from 'react';
+import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
+import {Button} from '../ui';
+
+/** Submits the surrounding Formik form, or says why the app is read-only. */
+export const SaveButton: FC<{label: string}> = ({label}) => {
+  const {isSubmitting, submitForm} = useFormikContext();
+  return (
+    <Button
+      icon={Check}
+      label={label}
+      isLoading={isSubmitting}
+      disabledReason={useReadOnlyReason()}
+      onPress={submitForm}
+    />
+  );
+};
