@@ -13,10 +13,12 @@ import {daySessionRoutes} from './modules/daySessions/routes';
 import {entryRoutes} from './modules/entries/routes';
 import {flagRoutes} from './modules/flags/routes';
 import {healthRoutes} from './modules/health/routes';
+import {importRoutes} from './modules/imports/routes';
 import {lineRoutes} from './modules/lines/routes';
 import {loanAccountRoutes} from './modules/loanAccounts/routes';
 import {loanHistoryRoutes} from './modules/loanHistory/routes';
 import {mediaRoutes} from './modules/media/routes';
+import {reconciliationRoutes} from './modules/reconciliations/routes';
 import {reportRoutes} from './modules/reports/routes';
 import {staffRoutes} from './modules/staff/routes';
 import {submissionRoutes} from './modules/submissions/routes';
@@ -41,10 +43,12 @@ export const routes: Route[] = [
   ...daySessionRoutes,
   ...flagRoutes,
   ...healthRoutes,
+  ...importRoutes,
   ...lineRoutes,
   ...loanAccountRoutes,
   ...loanHistoryRoutes,
   ...mediaRoutes,
+  ...reconciliationRoutes,
   ...reportRoutes,
   ...staffRoutes,
   ...submissionRoutes,
