@@ -206,6 +206,15 @@ describe('PUT /entries', () => {
     expect((await fixture.getLoan()).paidAmount).toBe(200);
   });
 
+  test("refuses an entry of another person's session", async () => {
+    const fixture = await createOpenDay();
+    const entries = buildEntries(fixture, 1);
+
+    const {results} = await getBody(fixture.head.put('/entries', {entries}));
+
+    expect(results).toMatchObject([{error: {code: 'forbidden'}}]);
+  });
+
   test('counts an entry once that one request holds twice', async () => {
     const fixture = await createOpenDay();
     const [entry] = buildEntries(fixture, 1);

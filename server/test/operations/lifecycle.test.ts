@@ -28,6 +28,14 @@ test('the built server runs from the deployed files alone', async () => {
   expect(await getBody(anonymous.get('/health'))).toEqual({status: 'ok'});
 });
 
+test('the deployed files include the fonts of a PDF', async () => {
+  const {owner, customer} = await deployBusiness(installationDirectory);
+
+  await owner
+    .get(`/reports/statement/pdf?customerId=${customer.id}&language=ta`)
+    .expect(200);
+});
+
 describe('the server refuses to start', () => {
   test('without a required variable', async () => {
     await expectStartFailure(
