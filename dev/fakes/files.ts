@@ -34,11 +34,6 @@ export function createFakeFiles(
       assertDiskSpace(device);
       backingMap.set(getFileKey(path), content);
     },
-    async moveFile(sourcePath, destinationPath) {
-      const content = await readText(sourcePath);
-      backingMap.delete(getFileKey(sourcePath));
-      backingMap.set(getFileKey(destinationPath), content);
-    },
     async deleteFile(path) {
       backingMap.delete(getFileKey(path));
     },

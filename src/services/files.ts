@@ -5,7 +5,7 @@ export interface UploadSource {
 
 /**
  * The app's private, persistent files. Every path is relative, because iOS moves the
- * container on update. Writing or moving a file creates its parent directories.
+ * container on update. Writing a file creates its parent directories.
  */
 export interface FileService {
   hasFile(path: string): Promise<boolean>;
@@ -13,8 +13,6 @@ export interface FileService {
   listFileNames(directory: string): Promise<string[]>;
   readText(path: string): Promise<string>;
   writeText(path: string, content: string): Promise<void>;
-  /** Replaces a file at `destinationPath`. */
-  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Succeeds when the file does not exist. */
   deleteFile(path: string): Promise<void>;
   /** Returns a URI that `Image` can display. */

@@ -64,6 +64,8 @@ export type OutboxItem<Type extends EntityType = EntityType> = Change<Type> &
     createdAt: string;
     /** The photo that the payload refers to. It is uploaded separately. */
     photo: (Delivery & {key: string}) | null;
+    /** For a void: the proof that the server accepted it, which a restored server honours. */
+    replayToken?: string;
   };
 
 const FIELD_RECORD_TYPES: EntityType[] = [

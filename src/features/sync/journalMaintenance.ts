@@ -1,4 +1,3 @@
-import {addDays} from '@dinavaravu/domain';
 import {isIncluded} from '../../store/cache';
 import type {AppThunk} from '../../store/createStore';
 import {
@@ -11,8 +10,6 @@ import type {Journal, JournalFile} from '../../store/persistence/journal';
 import {selectOutboxItem, selectOutboxItems} from '../outbox/selectors';
 import {copyToJournal, deleteItems, storeItems} from '../outbox/thunks';
 import {selectBusinessDate} from './selectors';
-
-const RETENTION_DAYS = 7;
 
 async function readItems(
   journal: Journal,
@@ -88,32 +85,4 @@ export const archiveCompletedItems =
       ),
     );
     dispatch(deleteItems(completedItems));
-  };
-
-/** Also deletes the photo of the file's item. */
-export const deleteJournalFile =
-  (file: JournalFile): AppThunk<Promise<void>> =>
-  async (_dispatch, _getState, {journal, services}) => {
-    const item = await journal.readItem(file);
-    if (item?.photo) {
-      await services.files.deleteFile(journal.getPhotoPath(item.photo.key));
-    }
-    await journal.deleteFile(file);
-  };
-
-/** Deletes the files and photos of items that left the outbox more than 7 days ago. */
-export const pruneJournal =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {journal}) => {
-    const firstRetainedDate = addDays(
-      selectBusinessDate(getState()),
-      -RETENTION_DAYS,
-    );
-    for (const file of await journal.listFiles()) {
-      const isExpired =
-        file.archivedDate !== null && file.archivedDate < firstRetainedDate;
-      if (isExpired && !selectOutboxItem(getState(), file.sequence)) {
-        await dispatch(deleteJournalFile(file));
-      }
-    }
   };

@@ -2,7 +2,7 @@ import {LIMITS} from '@dinavaravu/domain';
 import {AppError} from '../../api/errors';
 import {readResponse} from '../../api/readResponse';
 import type {AppThunk, RootState} from '../../store/createStore';
-import {isFieldRecord, type OutboxItem} from '../../store/outboxItem';
+import {isRolledBack, type OutboxItem} from '../../store/outboxItem';
 import {updateSyncStatus} from '../../store/syncSlice';
 import {selectOutboxItems} from '../outbox/selectors';
 import {updateItems} from '../outbox/thunks';
@@ -20,8 +20,8 @@ function listSendableItems(state: RootState): OutboxItem[] {
   return selectOutboxItems(state).filter(
     item =>
       item.sequence < firstHeldSequence &&
-      (item.syncState === 'pending' ||
-        (item.syncState === 'failed' && isFieldRecord(item))),
+      item.syncState !== 'synced' &&
+      !isRolledBack(item),
   );
 }
 
@@ -39,12 +39,18 @@ function listLeadingEntries(items: OutboxItem[]): OutboxItem<'entry'>[] {
 const pushItem =
   (item: OutboxItem, headers: RequestHeaders): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {api}) => {
+    let {replayToken} = item;
     const delivery = await attemptDelivery(item, async () => {
       const response = await sendItem(api, item, headers);
       assertAcknowledged(item.entityId, response.id);
+      replayToken = response.replayToken;
     });
     dispatch(
-      updateItems([item.sequence], current => ({...current, ...delivery})),
+      updateItems([item.sequence], current => ({
+        ...current,
+        ...delivery,
+        replayToken,
+      })),
     );
     if (delivery.lastError === 'lapsed') {
       dispatch(updateSyncStatus({isLapseReported: true}));

@@ -1,34 +1,35 @@
 import {AppError, getErrorCode} from '../../api/errors';
 import type {AppThunk} from '../../store/createStore';
 import {updateSyncStatus} from '../../store/syncSlice';
-import {
-  archiveCompletedItems,
-  pruneJournal,
-  replayJournal,
-} from './journalMaintenance';
+import {archiveCompletedItems, replayJournal} from './journalMaintenance';
+import {pruneJournal, pruneUnusedPhotos} from './pruneFiles';
 import {pullChanges} from './pullChanges';
 import {pushOutbox} from './pushOutbox';
 import {refreshClockStatus} from './time';
 
-const exchangeChanges = (): AppThunk<Promise<void>> => async dispatch => {
-  try {
-    await dispatch(pushOutbox());
-    const {isFullSnapshot} = await dispatch(pullChanges());
-    await dispatch(archiveCompletedItems());
-    // The first pull of each day is a full snapshot.
-    if (isFullSnapshot) {
-      await dispatch(pruneJournal());
+const exchangeChanges =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, {requestSync}) => {
+    try {
+      await dispatch(pushOutbox());
+      const {isFullSnapshot} = await dispatch(pullChanges());
+      await dispatch(archiveCompletedItems());
+      // The first pull of each day is a full snapshot.
+      if (isFullSnapshot) {
+        await dispatch(pruneJournal());
+        await dispatch(pruneUnusedPhotos());
+      }
+    } catch (error) {
+      const restoredEpoch =
+        error instanceof AppError && error.details.serverEpoch;
+      if (!restoredEpoch) {
+        throw error;
+      }
+      await dispatch(replayJournal(restoredEpoch));
+      // Not awaited: the new run starts when this one has ended.
+      requestSync();
     }
-  } catch (error) {
-    const restoredEpoch =
-      error instanceof AppError && error.details.serverEpoch;
-    if (!restoredEpoch) {
-      throw error;
-    }
-    await dispatch(replayJournal(restoredEpoch));
-    await dispatch(exchangeChanges());
-  }
-};
+  };
 
 /** One sync run: push, then pull. Rejects if it ends early. The caller starts one run at a time. */
 export const runSync = (): AppThunk<Promise<void>> => async dispatch => {

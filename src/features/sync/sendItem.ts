@@ -4,6 +4,8 @@ import type {OutboxItem} from '../../store/outboxItem';
 
 export type RequestHeaders = Record<string, string | undefined>;
 
+type Acknowledgement = {id: string; replayToken?: string};
+
 const VOID_PATHS = {
   entry: '/entries/{id}/void',
   expense: '/expenses/{id}/void',
@@ -21,7 +23,7 @@ export function sendItem(
   api: ApiClient,
   item: OutboxItem,
   headers: RequestHeaders,
-): Promise<{id: string}> {
+): Promise<Acknowledgement> {
   const record = {params: {path: {id: item.entityId}}, headers};
   const command = {
     ...record,
@@ -50,8 +52,9 @@ export function sendItem(
         api.PUT('/submissions/{id}', {...record, body: item.payload}),
       );
     case 'void': {
-      const {recordType, daySessionId, ...body} = item.payload;
-      return readResponse<{id: string}>(
+      const {recordType, voidReason, voidedAt} = item.payload;
+      const body = {voidReason, voidedAt, replayToken: item.replayToken};
+      return readResponse<Acknowledgement>(
         api.PUT(VOID_PATHS[recordType], {...record, body}),
       );
     }
@@ -71,9 +74,9 @@ export function sendItem(
       const path = EDIT_PATHS[item.entityType];
       const edit = item.payload;
       if (edit.operation === 'delete') {
-        return readResponse<{id: string}>(api.DELETE(path, command));
+        return readResponse<Acknowledgement>(api.DELETE(path, command));
       }
-      return readResponse<{id: string}>(
+      return readResponse<Acknowledgement>(
         edit.operation === 'create'
           ? api.PUT(path, {...command, body: edit.values})
           : api.PATCH(path, {...command, body: edit.values}),

@@ -39,14 +39,6 @@ test('a failed writeText leaves no partial file', async () => {
   expect(RNFS.contentsByPath.size).toBe(0);
 });
 
-test('moveFile preserves the destination when the source is missing', async () => {
-  await nativeFiles.writeText('synced/1', 'entry');
-  await expect(nativeFiles.moveFile('pending/1', 'synced/1')).rejects.toThrow(
-    'ENOENT',
-  );
-  expect(await nativeFiles.hasFile('synced/1')).toBe(true);
-});
-
 test('listFileNames returns an empty list for a missing directory', async () => {
   expect(await nativeFiles.listFileNames('pending')).toEqual([]);
 });

@@ -64,9 +64,6 @@ export const nativeFiles: FileService = {
       RNFS.writeFile(stagingPath, content, 'utf8'),
     ),
 
-  moveFile: (sourcePath, destinationPath) =>
-    replaceFile(toAbsolutePath(sourcePath), toAbsolutePath(destinationPath)),
-
   deleteFile: path => deleteIfExists(toAbsolutePath(path)),
 
   getImageUri: async path => toFileUri(toAbsolutePath(path)),

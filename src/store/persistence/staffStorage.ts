@@ -19,6 +19,8 @@ export type StaffStorage = {
   readItems(): OutboxItem[];
   getItemSlot(sequence: number): StorageSlot<OutboxItem>;
   serverEpoch: StorageSlot<string>;
+  /** By photo key, the date on which a photo was first found to belong to no record. */
+  unusedPhotoDates: StorageSlot<Record<string, string>>;
   cache: StorageSlot<Cache>;
   contact: StorageSlot<ServerContact>;
   /** For a form's draft or a screen's preference. */
@@ -71,6 +73,7 @@ export function openStaffStorage(
     getItemSlot: sequence =>
       createSlot(outboxStore, `${ITEM_KEY_PREFIX}${sequence}`),
     serverEpoch: createSlot(outboxStore, 'serverEpoch'),
+    unusedPhotoDates: createSlot(outboxStore, 'unusedPhotoDates'),
     cache: createSlot(cacheStore, 'records'),
     contact: createSlot(cacheStore, 'contact'),
     getUiSlot: name => createSlot(cacheStore, `ui.${name}`),

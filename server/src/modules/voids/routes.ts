@@ -1,9 +1,7 @@
 import {cashMovementRepository, expenseRepository} from '../../db/repositories';
 import {defineRoute} from '../../http/defineRoute';
 import {idParamsSchema} from '../../http/fields';
-import {cashMovementSchema, expenseSchema} from '../cashRecords/schemas';
-import {storedEntrySchema} from '../entries/schemas';
-import {voidInputSchema} from './schemas';
+import {voidInputSchema, voidResultSchema} from './schemas';
 import {voidEntry, voidRecord} from './service';
 
 const voidRoute = {
@@ -11,6 +9,7 @@ const voidRoute = {
   access: 'field',
   params: idParamsSchema,
   body: voidInputSchema,
+  response: voidResultSchema,
 } as const;
 
 export const voidRoutes = [
@@ -19,7 +18,6 @@ export const voidRoutes = [
     path: '/entries/{id}/void',
     summary: 'Void an entry',
     refusalAudit: {entityType: 'entry', action: 'refuse_void'},
-    response: storedEntrySchema,
     handleRequest: ({context, params, body}) =>
       voidEntry(context, params.id, body),
   }),
@@ -28,7 +26,6 @@ export const voidRoutes = [
     path: '/expenses/{id}/void',
     summary: 'Void an expense',
     refusalAudit: {entityType: 'expense', action: 'refuse_void'},
-    response: expenseSchema,
     handleRequest: ({context, params: {id}, body}) =>
       voidRecord(
         context,
@@ -41,7 +38,6 @@ export const voidRoutes = [
     path: '/cash-movements/{id}/void',
     summary: 'Void a cash movement',
     refusalAudit: {entityType: 'cashMovement', action: 'refuse_void'},
-    response: cashMovementSchema,
     handleRequest: ({context, params: {id}, body}) =>
       voidRecord(
         context,

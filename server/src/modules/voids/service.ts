@@ -9,7 +9,10 @@ import {recordAuditEvent} from '../audit/service';
 import {recomputeLoanBalance} from '../loanAccounts/balance';
 import {assertActive, assertOwner} from '../staff/permissions';
 import {assertNotLapsed} from '../subscription/service';
-import {type VoidInput, voidInputSchema} from './schemas';
+import {createReplayToken, isValidReplayToken} from './replayToken';
+import {voidContentSchema, type VoidInput} from './schemas';
+
+type VoidedRow<Row> = Row & {replayToken: string};
 
 /** An agent voids their own records while the day is open. The owner voids any after approval. */
 function assertVoidable(context: StaffContext, session: DaySessionRow): void {
@@ -33,7 +36,7 @@ export function voidRecord<Row extends MoneyRecordRow>(
     id: string;
   },
   input: VoidInput,
-): Row {
+): VoidedRow<Row> {
   const {repository, entityType, id} = target;
   const before = repository.getById(context, id);
   const session = daySessionRepository.getById(context, before.daySessionId);
@@ -41,14 +44,17 @@ export function voidRecord<Row extends MoneyRecordRow>(
     assertActive(context.staff);
     assertOwner(context.staff);
   }
+  const replayToken = createReplayToken(context, id);
   if (before.voidedAt) {
-    assertSameContent(voidInputSchema, before, input);
-    return before;
+    assertSameContent(voidContentSchema, before, input);
+    return {...before, replayToken};
   }
-  assertVoidable(context, session);
+  if (!isValidReplayToken(input.replayToken, replayToken)) {
+    assertVoidable(context, session);
+  }
   const after = repository.updateRow(context, id, {
     ...before,
-    ...input,
+    ...voidContentSchema.parse(input),
     voidedBy: context.staff.id,
   });
   recordAuditEvent(context, {
@@ -58,14 +64,14 @@ export function voidRecord<Row extends MoneyRecordRow>(
     before,
     after,
   });
-  return after;
+  return {...after, replayToken};
 }
 
 export function voidEntry(
   context: StaffContext,
   id: string,
   input: VoidInput,
-): EntryRow {
+): VoidedRow<EntryRow> {
   const isRepeated = entryRepository.getById(context, id).voidedAt !== null;
   const entry = voidRecord(
     context,
