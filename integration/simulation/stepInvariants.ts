@@ -1,0 +1,47 @@
+import {sumAmounts} from '@dinavaravu/domain';
+import {expect} from 'vitest';
+import {selectOutboxItem} from '../../src/features/outbox/selectors';
+import {selectLoanAccountsById} from '../../src/features/records/loanSelectors';
+
+/** Notes what the Sync screen says about each void: refused, because the day was submitted, or synced. */
+function updateVoidOutcomes(phone, ownVoids) {
+  for (const savedVoid of ownVoids) {
+    const item = phone.select(selectOutboxItem, savedVoid.sequence);
+    savedVoid.isRefused = item?.lastError === 'day_not_open';
+    savedVoid.hasSynced ||= !item;
+    expect(
+      savedVoid.hasSynced && savedVoid.isRefused,
+      'a synced void was reverted',
+    ).toBe(false);
+  }
+}
+
+/** A phone's balance counts, once each, the payments saved on it and those that its last pull covered. */
+export function assertPhoneBalances(world, phone) {
+  if (!phone.isReady()) {
+    return;
+  }
+  const {staffId, businessId} = phone.getWorkspace().credentials;
+  const isOwn = saved => saved.phone === phone && saved.staffId === staffId;
+  const ownVoids = world.savedVoids.filter(isOwn);
+  updateVoidOutcomes(phone, ownVoids);
+
+  const pulledEntries = world.pulledEntries.get(
+    `${businessId} ${phone.select(state => state.cache.cursor)}`,
+  );
+  const countedRecords = world.savedRecords.filter(record => {
+    const pulledEntry = pulledEntries.find(({id}) => id === record.id);
+    const isVoided =
+      pulledEntry?.voidedAt ||
+      ownVoids.some(({id, isRefused}) => id === record.id && !isRefused);
+    return (pulledEntry || isOwn(record)) && !isVoided;
+  });
+  for (const loan of phone.select(selectLoanAccountsById).values()) {
+    const payments = countedRecords.filter(
+      record => record.loanAccountId === loan.id,
+    );
+    expect(loan.paidAmount, "a loan's paid amount on a phone").toBe(
+      sumAmounts(payments),
+    );
+  }
+}
