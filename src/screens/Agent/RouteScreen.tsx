@@ -126,8 +126,11 @@ export const RouteScreen: FC<AgentTabProps<'Route'>> = ({navigation}) => {
         isFlexible
         isEnabled={quickCollect.isOn}
         resetKey={lastReceipt?.entry.id}>
-        {/* The hidden list stays mounted to keep its scroll position. */}
-        <Column isFlexible style={isMapShown && styles.hidden}>
+        {/* The hidden list keeps its layout, and with it its scroll position. */}
+        <Column
+          isFlexible
+          aria-hidden={isMapShown}
+          style={isMapShown && styles.hidden}>
           <RouteList
             items={items}
             filter={filter}
@@ -159,4 +162,6 @@ export const RouteScreen: FC<AgentTabProps<'Route'>> = ({navigation}) => {
   );
 };
 
-const styles = StyleSheet.create({hidden: {display: 'none'}});
+const styles = StyleSheet.create({
+  hidden: {position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none'},
+});

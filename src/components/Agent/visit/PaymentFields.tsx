@@ -1,6 +1,5 @@
 import {
   type EntryKind,
-  formatPaise,
   listAboveDueShortcuts,
   PAYMENT_METHODS,
   toAmountInput,
