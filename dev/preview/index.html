@@ -84,6 +84,10 @@
           white-space: pre-wrap;
         }
       }
+      /* Metro inlines the iOS shadow of react-native-sortables, whose colour is set only on iOS. */
+      [style*='drop-shadow'] {
+        box-shadow: none !important;
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,6 @@
 import {useEffect, useMemo, useState} from 'react';
 import type {Schemas} from '../../api/types';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
 import {useAppSelector} from '../../store/hooks';
 import {selectLoanAccountsByCustomerId} from '../records/loanSelectors';
 import {createCustomerSearch} from './searchCustomers';
@@ -19,7 +20,7 @@ export const useCustomerSearch = (
   const customers = useAppSelector(state =>
     lineId ? selectLineCustomers(state, lineId) : selectOrderedCustomers(state),
   );
-  const loansByCustomerId = useAppSelector(selectLoanAccountsByCustomerId);
+  const loansByCustomerId = useFocusedSelector(selectLoanAccountsByCustomerId);
   const search = useMemo(
     () => createCustomerSearch(customers, loansByCustomerId),
     [customers, loansByCustomerId],

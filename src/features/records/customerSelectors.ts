@@ -101,3 +101,14 @@ export const selectCustomersByLineId = createSelector(
       customer => customer.lineId,
     ),
 );
+
+/** Each customer's position on their line, from 1. `routeOrder` itself has gaps after a move or a deletion. */
+export const selectRouteNumbersById = createSelector(
+  [selectCustomersByLineId],
+  customersByLineId =>
+    new Map(
+      [...customersByLineId.values()].flatMap(customers =>
+        customers.map(({id}, index) => [id, index + 1] as const),
+      ),
+    ),
+);

@@ -21,12 +21,12 @@ import {
   StackHeader,
   SummaryCard,
 } from '../../components/ui';
-import {
-  selectCustomerLoans,
-  selectLineCustomers,
-} from '../../features/customers/selectors';
+import {selectCustomerLoans} from '../../features/customers/selectors';
 import {useOverdueAmount} from '../../features/loans/useOverdueAmount';
-import {selectCustomersById} from '../../features/records/customerSelectors';
+import {
+  selectCustomersById,
+  selectRouteNumbersById,
+} from '../../features/records/customerSelectors';
 import {selectLinesById} from '../../features/records/lineSelectors';
 import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
 import type {AppScreenProps} from '../../navigation/types';
@@ -53,8 +53,8 @@ export const CustomerScreen: FC<AppScreenProps<'Customer'>> = ({
   const lineName = useAppSelector(
     state => selectLinesById(state).get(lineId)?.name,
   );
-  const routeIndex = useAppSelector(state =>
-    selectLineCustomers(state, lineId).findIndex(({id}) => id === customerId),
+  const routeNumber = useAppSelector(state =>
+    selectRouteNumbersById(state).get(customerId),
   );
   const loans = useAppSelector(state => selectCustomerLoans(state, customerId));
   const overdueAmount = useOverdueAmount(loans);
@@ -71,7 +71,7 @@ export const CustomerScreen: FC<AppScreenProps<'Customer'>> = ({
           title={customer.name}
           subtitle={[
             lineName,
-            t('customers.position.number', {number: routeIndex + 1}),
+            t('customers.position.number', {number: routeNumber}),
           ]
             .filter(Boolean)
             .join(' · ')}

@@ -44,7 +44,7 @@ export const LoanAccountScreen: FC<AppScreenProps<'LoanAccount'>> = ({
       header={
         <StackHeader
           title={customer.name}
-          subtitle={[line?.name, getLoanTitle(t, loan)]
+          subtitle={[line?.name, loan.accountNumber && getLoanTitle(t, loan)]
             .filter(Boolean)
             .join(' · ')}
           actions={

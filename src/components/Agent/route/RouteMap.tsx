@@ -3,6 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {type FC, type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {selectRouteNumbersById} from '../../../features/records/customerSelectors';
 import {
   isRouteStop,
   type RouteItem,
@@ -10,6 +11,7 @@ import {
 import type {RouteStop} from '../../../features/route/routeStop';
 import {useServices} from '../../../hooks/useServices';
 import type {MapMarker} from '../../../services/map';
+import {useAppSelector} from '../../../store/hooks';
 import {colors, radii, shadows, spacing, tones} from '../../../theme';
 import {Badge} from '../../ui';
 
@@ -35,6 +37,7 @@ type Props = {
 export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
   const {t} = useTranslation();
   const {MapView} = useServices().map;
+  const routeNumbersById = useAppSelector(selectRouteNumbersById);
   const [pressedId, setPressedId] = useState<string>();
   const stops = useMemo(() => items.filter(isRouteStop), [items]);
   const startIndex = Math.max(
@@ -55,12 +58,12 @@ export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
               ...PIN_COLORS[stop === selectedStop ? 'selected' : status],
               id: customer.id,
               isRaised: stop === selectedStop,
-              label: String(customer.routeOrder),
+              label: String(routeNumbersById.get(customer.id)),
               title: `${customer.name}, ${t(`route.filter.${status}`)}`,
             }
           : [];
       }),
-    [stops, selectedStop, t],
+    [stops, selectedStop, routeNumbersById, t],
   );
   const nearbyPositions = stops
     .slice(

@@ -2,6 +2,7 @@ import {formatPaise} from '@dinavaravu/domain';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {selectRouteNumbersById} from '../../../features/records/customerSelectors';
 import {selectLinesById} from '../../../features/records/lineSelectors';
 import type {RouteStop} from '../../../features/route/routeStop';
 import {isQuickCollectable} from '../../../features/visit/thunks';
@@ -39,7 +40,10 @@ type Props = {
 export const StopRow = memo<Props>(
   ({stop, isNext, syncState, onOpen, onCollect}) => {
     const {t} = useTranslation();
-    const {id, name, lineId, routeOrder} = stop.customer;
+    const {id, name, lineId} = stop.customer;
+    const routeNumber = useAppSelector(state =>
+      selectRouteNumbersById(state).get(id),
+    );
     const line = useAppSelector(state => selectLinesById(state).get(lineId));
     const hasCollectButton =
       onCollect !== undefined && isQuickCollectable(stop);
@@ -52,7 +56,7 @@ export const StopRow = memo<Props>(
           <Touchable onPress={() => onOpen(id)} style={styles.content}>
             {stop.status === 'pending' ? (
               <IconTile
-                text={String(routeOrder)}
+                text={String(routeNumber)}
                 tone={isNext ? 'accent' : 'neutral'}
               />
             ) : (

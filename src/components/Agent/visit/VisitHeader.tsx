@@ -1,6 +1,8 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
+import {selectRouteNumbersById} from '../../../features/records/customerSelectors';
+import {useAppSelector} from '../../../store/hooks';
 import {CallButton} from '../../common/CallButton';
 import {StackHeader} from '../../ui';
 
@@ -8,8 +10,11 @@ type Props = {customer: Schemas['Customer']; accountNumber: string | null};
 
 export const VisitHeader: FC<Props> = ({customer, accountNumber}) => {
   const {t} = useTranslation();
+  const routeNumber = useAppSelector(state =>
+    selectRouteNumbersById(state).get(customer.id),
+  );
   const subtitle = [
-    t('visit.routeOrder', {routeOrder: customer.routeOrder}),
+    routeNumber && t('visit.routeOrder', {routeOrder: routeNumber}),
     accountNumber && t('visit.account', {accountNumber}),
   ]
     .filter(Boolean)

@@ -1,4 +1,4 @@
-import {sumBy, WEEKDAYS} from '@dinavaravu/domain';
+import {sumBy} from '@dinavaravu/domain';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Route from 'lucide-react-native/icons/route';
 import User from 'lucide-react-native/icons/user';
@@ -16,7 +16,16 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {useAppSelector} from '../../../store/hooks';
 import {spacing} from '../../../theme';
-import {AmountText, Badge, Card, ListRow, Row} from '../../ui';
+import {
+  AmountText,
+  Badge,
+  Card,
+  Column,
+  ListRow,
+  Row,
+  Text,
+  WEEKDAYS_FROM_MONDAY,
+} from '../../ui';
 import {UnsyncedEditBadge} from '../edits/UnsyncedEditBadge';
 
 export const LineCard = memo<{line: Schemas['Line']}>(({line}) => {
@@ -32,10 +41,20 @@ export const LineCard = memo<{line: Schemas['Line']}>(({line}) => {
   );
   const edit = useAppSelector(state => selectUnsyncedEdit(state, [line.id]));
   const loans = customers.flatMap(({id}) => loansByCustomerId.get(id) ?? []);
-  const weekdays =
-    line.collectionWeekdays.length < WEEKDAYS.length
-      ? line.collectionWeekdays
-      : [];
+  const freeWeekdays = WEEKDAYS_FROM_MONDAY.filter(
+    weekday => !line.collectionWeekdays.includes(weekday),
+  );
+
+  function describeWeekdays(): string {
+    const formatWeekdays = (weekdays: number[]): string =>
+      weekdays.map(weekday => formatWeekday(weekday)).join(', ');
+    if (freeWeekdays.length === 0 || line.collectionWeekdays.length === 0) {
+      return t('lines.everyDay');
+    }
+    return freeWeekdays.length <= 2
+      ? t('lines.everyDayExcept', {weekdays: formatWeekdays(freeWeekdays)})
+      : formatWeekdays(line.collectionWeekdays);
+  }
 
   return (
     <Card
@@ -45,25 +64,22 @@ export const LineCard = memo<{line: Schemas['Line']}>(({line}) => {
         icon={Route}
         tone="brand"
         title={line.name}
-        subtitle={[line.area, t('customers.count', {count: customers.length})]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={line.area}
         trailing={
-          <AmountText
-            weight="semiBold"
-            paise={sumBy(loans, loan => loan.outstanding)}
-          />
+          <Column align="flex-end">
+            <AmountText
+              weight="semiBold"
+              paise={sumBy(loans, loan => loan.outstanding)}
+            />
+            <Text variant="caption" tone="secondary">
+              {t('customers.count', {count: customers.length})}
+            </Text>
+          </Column>
         }
       />
       <Row isWrapping gap="xs">
         {agent?.active && <Badge tone="info" icon={User} label={agent.name} />}
-        <Badge
-          icon={CalendarDays}
-          label={
-            weekdays.map(weekday => formatWeekday(weekday)).join(', ') ||
-            t('lines.everyDay')
-          }
-        />
+        <Badge icon={CalendarDays} label={describeWeekdays()} />
         {edit && <UnsyncedEditBadge edit={edit} />}
       </Row>
     </Card>

@@ -70,6 +70,7 @@ export const RouteOrderList: FC<Props> = ({
         )}
         rowGap={spacing.sm}
         activeItemScale={1.03}
+        enableActiveItemSnap={false}
         dragActivationDelay={0}
         itemEntering={null}
         itemExiting={null}

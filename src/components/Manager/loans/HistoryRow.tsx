@@ -1,12 +1,14 @@
 import {isAdjustmentKind} from '@dinavaravu/domain';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import type {HistoryItem} from '../../../features/loans/loanHistory';
 import {selectSyncState} from '../../../features/records/moneyRecordSelectors';
 import {selectBusinessDate} from '../../../features/sync/selectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {useAppSelector} from '../../../store/hooks';
+import {sizes} from '../../../theme';
 import {PhotoThumbnail} from '../../common/PhotoThumbnail';
 import {
   describeEntry,
@@ -35,11 +37,20 @@ export const HistoryRow = memo<{item: HistoryItem}>(({item}) => {
     : item.note;
 
   return (
-    <Row>
+    <Row gap="md">
+      {proofKey ? (
+        <View style={styles.thumbnail}>
+          <PhotoThumbnail
+            photoKey={proofKey}
+            label={t('loans.history.proof')}
+          />
+        </View>
+      ) : null}
       <Column isFlexible>
         <ListRow
           {...kindProps}
           {...(isVoided && VOIDED_STYLE)}
+          {...(proofKey && {icon: undefined})}
           subtitle={[dateText, item.staffName].filter(Boolean).join(' · ')}
           trailing={
             kind !== 'skip' && (
@@ -65,9 +76,11 @@ export const HistoryRow = memo<{item: HistoryItem}>(({item}) => {
           )}
         </ListRow>
       </Column>
-      {proofKey ? (
-        <PhotoThumbnail photoKey={proofKey} label={t('loans.history.proof')} />
-      ) : null}
     </Row>
   );
+});
+
+const styles = StyleSheet.create({
+  // The photo replaces the smaller icon tile, and the titles stay aligned.
+  thumbnail: {marginHorizontal: (sizes.tile - sizes.touchTarget) / 2},
 });
