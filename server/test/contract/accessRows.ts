@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {SIGN_IN_CODE} from '../../dev/testLogins';
 import {addPhoto, createJpeg} from '../support/photos';
 import {createPhone} from '../support/testBusiness';
