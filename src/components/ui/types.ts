@@ -1,10 +1,13 @@
 import type {LucideIcon} from 'lucide-react-native';
+import type {ReactNode} from 'react';
 
 export type Option<Value extends string = string> = {
   value: Value;
   label: string;
   description?: string;
   icon?: LucideIcon;
+  /** Replaces the icon of an `OptionCard`. */
+  leading?: ReactNode;
 };
 
 export type ChoiceProps<Value extends string> = {

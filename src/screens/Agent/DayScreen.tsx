@@ -11,21 +11,25 @@ import {StatusBanners} from '../../components/common/StatusBanners';
 import {SyncBadge} from '../../components/common/SyncBadge';
 import {EmptyState, Screen, TabHeader} from '../../components/ui';
 import {
+  type Day,
   selectDay,
   selectTodaySessionId,
 } from '../../features/daySessions/selectors';
 import {selectBusinessDate} from '../../features/sync/selectors';
 import {useDateFormat} from '../../hooks/useDateFormat';
+import {useFocusedSelector} from '../../hooks/useFocusedSelector';
 import type {AgentTabProps} from '../../navigation/types';
+import type {RootState} from '../../store/createStore';
 import {useAppSelector} from '../../store/hooks';
+
+const selectToday = (state: RootState): Day | null =>
+  selectDay(state, selectTodaySessionId(state));
 
 export const DayScreen: FC<AgentTabProps<'Day'>> = ({navigation, route}) => {
   const {t} = useTranslation();
   const {formatDay, formatTime} = useDateFormat();
   const date = formatDay(useAppSelector(selectBusinessDate));
-  const day = useAppSelector(state =>
-    selectDay(state, selectTodaySessionId(state)),
-  );
+  const day = useFocusedSelector(selectToday);
   const requestedSection = route.params?.section;
   const [section, setSection] = useState<DaySection>(
     requestedSection ?? 'expenses',

@@ -18,12 +18,17 @@ import {
 import {
   selectUnsentRows,
   type UnsentRow,
+  type UnsentStatus,
 } from '../../features/outbox/unsentRows';
 import {selectLastSyncedAtMs} from '../../features/sync/selectors';
+import {selectSyncSummary} from '../../features/sync/selectSyncSummary';
 import {useSyncRefresh} from '../../features/sync/useSyncRefresh';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import type {AppScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
+
+const getSection = ({status, isPhoto}: UnsentRow): UnsentStatus | 'photos' =>
+  status === 'pending' && isPhoto ? 'photos' : status;
 
 export const SyncScreen: FC<AppScreenProps<'Sync'>> = () => {
   const {t} = useTranslation();
@@ -31,6 +36,9 @@ export const SyncScreen: FC<AppScreenProps<'Sync'>> = () => {
   const {isRefreshing, onRefresh} = useSyncRefresh();
   const rows = useAppSelector(selectUnsentRows);
   const lastSyncedAtMs = useAppSelector(selectLastSyncedAtMs);
+  const isCurrent = useAppSelector(
+    state => selectSyncSummary(state).status === 'synced',
+  );
   const subtitle =
     lastSyncedAtMs === null
       ? null
@@ -40,14 +48,20 @@ export const SyncScreen: FC<AppScreenProps<'Sync'>> = () => {
         });
 
   const renderRow = useCallback<ListRenderItem<UnsentRow>>(
-    ({item: row, index}) => (
-      <Column gap="sm">
-        {row.status !== rows[index - 1]?.status && (
-          <SectionHeader title={t(`sync.section.${row.status}`)} />
-        )}
-        <UnsentItemCard {...row} />
-      </Column>
-    ),
+    ({item: row, index}) => {
+      const previousRow = rows[index - 1];
+      const section = getSection(row);
+      const isFirstInSection =
+        !previousRow || getSection(previousRow) !== section;
+      return (
+        <Column gap="sm">
+          {isFirstInSection && (
+            <SectionHeader title={t(`sync.section.${section}`)} />
+          )}
+          <UnsentItemCard {...row} />
+        </Column>
+      );
+    },
     [rows, t],
   );
 
@@ -79,7 +93,7 @@ export const SyncScreen: FC<AppScreenProps<'Sync'>> = () => {
         ListEmptyComponent={
           <EmptyState
             {...SYNC_STATUS_STYLES.synced}
-            title={t('sync.syncedTitle')}
+            title={t(isCurrent ? 'sync.syncedTitle' : 'sync.nothingToSend')}
             message={t('sync.syncedMessage')}
           />
         }

@@ -1,13 +1,12 @@
-import {FormikProvider, useFormik} from 'formik';
+import {FormikProvider} from 'formik';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import {type FC, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  buildCloseSubmission,
   type CloseSubmission,
-  createCloseSchema,
   EMPTY_CLOSE_FORM,
 } from '../../../features/day/closeForm';
+import {useCloseForm} from '../../../features/day/useCloseForm';
 import type {Day} from '../../../features/daySessions/selectors';
 import {useReadOnlyReason} from '../../../features/sync/useReadOnlyReason';
 import {useSyncRefresh} from '../../../features/sync/useSyncRefresh';
@@ -25,7 +24,7 @@ import {SubmitDayDialog} from './SubmitDayDialog';
 
 type Props = {day: Day; section: DaySection; header: ReactNode};
 
-/** One opened day. It owns the Close Day form, so that a count survives a look at another section. */
+/** One section of an opened day, today's or an earlier one. */
 export const DayBody: FC<Props> = ({day, section, header}) => {
   const {session} = day;
   const {t} = useTranslation();
@@ -33,11 +32,7 @@ export const DayBody: FC<Props> = ({day, section, header}) => {
   const readOnlyReason = useReadOnlyReason();
   const refreshProps = useSyncRefresh();
   const [submission, setSubmission] = useState<CloseSubmission | null>(null);
-  const form = useFormik({
-    initialValues: EMPTY_CLOSE_FORM,
-    validationSchema: () => createCloseSchema(day),
-    onSubmit: async values => setSubmission(buildCloseSubmission(day, values)),
-  });
+  const form = useCloseForm(day, setSubmission);
   const isOpen = session.status === 'open';
 
   const footers: Record<DaySection, ReactNode> = {
@@ -80,7 +75,7 @@ export const DayBody: FC<Props> = ({day, section, header}) => {
       {submission && (
         <SubmitDayDialog
           submission={submission}
-          onSubmitted={() => form.resetForm()}
+          onSubmitted={() => form.resetForm({values: EMPTY_CLOSE_FORM})}
           onClose={() => setSubmission(null)}
         />
       )}

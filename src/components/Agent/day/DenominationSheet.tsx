@@ -118,5 +118,5 @@ export const DenominationSheet: FC<Props> = ({
 
 const styles = StyleSheet.create({
   banknote: {minWidth: 44},
-  subtotal: {flexGrow: 1},
+  subtotal: {marginLeft: 'auto'},
 });

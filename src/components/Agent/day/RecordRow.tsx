@@ -25,7 +25,7 @@ export const RecordRow: FC<Props> = ({view, onPress}) => {
       icon={icon}
       tone={tone}
       title={title}
-      subtitle={[detail, note, formatTime(record.recordedAt)]
+      subtitle={[formatTime(record.recordedAt), detail, note]
         .filter(Boolean)
         .join(' · ')}
       trailing={

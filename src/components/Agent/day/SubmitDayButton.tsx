@@ -3,10 +3,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Send from 'lucide-react-native/icons/send';
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {selectIsSubmitBlocked} from '../../../features/daySessions/submitDay';
 import {selectIsOffline} from '../../../features/sync/selectors';
 import {useReadOnlyReason} from '../../../features/sync/useReadOnlyReason';
 import {useSyncRefresh} from '../../../features/sync/useSyncRefresh';
+import {useIsKeyboardVisible} from '../../../hooks/useIsKeyboardVisible';
 import {useAppSelector} from '../../../store/hooks';
 import {Banner, Button} from '../../ui';
 
@@ -17,17 +19,25 @@ export const SubmitDayButton: FC<{onSubmit: () => void}> = ({onSubmit}) => {
   const {isRefreshing, onRefresh} = useSyncRefresh();
   const isBlocked = useAppSelector(selectIsSubmitBlocked);
   const isOffline = useAppSelector(selectIsOffline);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [hasBlockedAttempt, setHasBlockedAttempt] = useState(false);
+
+  const explainBlock = (): void => {
+    Keyboard.dismiss();
+    setHasBlockedAttempt(true);
+  };
 
   if (isBlocked && hasBlockedAttempt) {
     return (
       <>
-        <Banner
-          tone="warning"
-          icon={CloudUpload}
-          title={t('errors.sync_pending')}
-          message={t(isOffline ? 'day.blockedOffline' : 'day.blockedOnline')}
-        />
+        {!isKeyboardVisible && (
+          <Banner
+            tone="warning"
+            icon={CloudUpload}
+            title={t('errors.sync_pending')}
+            message={t(isOffline ? 'day.blockedOffline' : 'day.blockedOnline')}
+          />
+        )}
         <Button
           icon={RefreshCw}
           label={t('sync.syncNow')}
@@ -42,7 +52,7 @@ export const SubmitDayButton: FC<{onSubmit: () => void}> = ({onSubmit}) => {
       icon={Send}
       label={t('day.submitForReview')}
       disabledReason={readOnlyReason}
-      onPress={isBlocked ? () => setHasBlockedAttempt(true) : onSubmit}
+      onPress={isBlocked ? explainBlock : onSubmit}
     />
   );
 };

@@ -1,4 +1,3 @@
-import User from 'lucide-react-native/icons/user';
 import UserX from 'lucide-react-native/icons/user-x';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +8,8 @@ import {
 } from '../../../features/assignments/selectors';
 import type {PlanEditor} from '../../../features/assignments/usePlanEditor';
 import {useAppSelector} from '../../../store/hooks';
-import {Button, OptionSheet} from '../../ui';
+import {sizes} from '../../../theme';
+import {Avatar, Button, OptionSheet} from '../../ui';
 import {describeWorkload} from './describeWorkload';
 
 type Props = {editor: PlanEditor; linePlan: LinePlan; onClose: () => void};
@@ -29,7 +29,7 @@ export const AgentSheet: FC<Props> = ({
     .map(({id, name, role}) => ({
       value: id,
       label: name,
-      icon: User,
+      leading: <Avatar name={name} size={sizes.tile} />,
       description: [
         id === line.defaultAgentId && t('assign.defaultAgent'),
         role !== 'agent' && t(`domain.role.${role}`),
@@ -40,7 +40,7 @@ export const AgentSheet: FC<Props> = ({
         ),
       ]
         .filter(Boolean)
-        .join(' · '),
+        .join('\n'),
     }));
 
   const unassignLine = (): void => {

@@ -51,7 +51,7 @@ export const FailureDetails: FC<Props> = ({
             : 'sync.consequence.record',
         )}
       </Text>
-      <Row isWrapping style={styles.actions}>
+      <Row isWrapping justify="space-between" style={styles.actions}>
         <Button
           variant="link"
           icon={RefreshCw}
@@ -85,5 +85,5 @@ export const FailureDetails: FC<Props> = ({
 
 const styles = StyleSheet.create({
   details: {paddingTop: spacing.md},
-  actions: {columnGap: spacing.xl, rowGap: 0},
+  actions: {rowGap: 0},
 });
