@@ -25,8 +25,10 @@ function mergePages<Item extends Identified>({
 export const usePagedQuery = <Item extends Identified>(
   queryKey: QueryKey,
   fetchPage: (offset: number) => Promise<Page<Item>>,
+  options?: {subscribed: boolean},
 ): PagedQuery<Item> => {
   const query = useInfiniteQuery({
+    ...options,
     queryKey,
     queryFn: ({pageParam}) => fetchPage(pageParam),
     initialPageParam: 0,

@@ -6,7 +6,7 @@ import type {Due} from './schedule';
 export const REPORT_LIMITS = {
   dayCount: 366,
   workbookRecordCount: 500_000,
-  pdfRecordCount: 10_000,
+  pdfRecordCount: 5000,
 } as const;
 
 /** Bands of days past due. */

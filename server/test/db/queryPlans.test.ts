@@ -3,6 +3,7 @@ import Sqlite from 'better-sqlite3';
 import {drizzle} from 'drizzle-orm/better-sqlite3';
 import {expect, test} from 'vitest';
 import {openDatabase} from '../../src/db/openDatabase';
+import {getReport} from '../reports/fixtures';
 import {UPI_PAYMENT} from '../support/entryValues';
 import {createOpenDay} from '../support/openDay';
 import {addPhoto} from '../support/photos';
@@ -32,6 +33,11 @@ const REQUESTS = {
     head.get('/flagged-entries').expect(200),
   'a list of checked entries': ({head}) =>
     head.get('/flagged-entries?status=checked').expect(200),
+  'the day book': ({head}) => getReport(head, 'day-book'),
+  'a day book file': ({head, line}) =>
+    getReport(head, 'files/day-book.xlsx', {lineId: line.id}),
+  'a statement': ({head, customer}) =>
+    getReport(head, 'statement', {customerId: customer.id}),
   'an upload': ({agent}) => addPhoto(agent),
   "a customer's photo": ({agent, photoKey}) =>
     agent.get(`/media/${photoKey}`).expect(200),

@@ -27,9 +27,9 @@ export const BusinessDeletionEffects: FC = () => {
       <ListRow
         icon={Download}
         tone="info"
-        title={t('account.exportReports')}
+        title={t('reports.export.title')}
         subtitle={t('account.exportMessage')}
-        onPress={() => navigation.navigate('Reports')}
+        onPress={() => navigation.navigate('Export')}
       />
     </ListCard>
   );

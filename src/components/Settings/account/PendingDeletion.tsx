@@ -49,8 +49,8 @@ export const PendingDeletion: FC<{requestedAt: string}> = ({requestedAt}) => {
       <Button
         variant="outline"
         icon={Download}
-        label={t('account.exportReports')}
-        onPress={() => navigation.navigate('Reports')}
+        label={t('reports.export.title')}
+        onPress={() => navigation.navigate('Export')}
       />
     </EmptyState>
   );

@@ -14,6 +14,7 @@ import {
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {useAppSelector} from '../../../store/hooks';
+import {ExportRow} from '../../Manager/reports/ExportRow';
 import {ListCard, ListRow} from '../../ui';
 
 const joinParts = (parts: (string | false | null)[]): string =>
@@ -84,6 +85,7 @@ export const OwnerCard: FC = () => {
         subtitle={t('activity.subtitle')}
         onPress={() => navigation.navigate('Activity')}
       />
+      <ExportRow />
     </ListCard>
   );
 };
