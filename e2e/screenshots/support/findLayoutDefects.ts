@@ -1,6 +1,7 @@
 /** Runs in the page. Lists untranslated keys, clipped text, horizontal overflow and unusable controls. */
 export function findLayoutDefects() {
   const MIN_TARGET_SIZE = 47.5;
+  const MIN_CALENDAR_DAY_WIDTH = 42;
   const KEY_PATTERN = /^[a-z][a-zA-Z]+(\.\w+)+$|\{\{|\b(undefined|null|NaN)\b/;
   const FILE_NAME_PATTERN = /\.(csv|xlsx?|pdf)$/;
   const CONTROL_SELECTOR = ['button', 'tab', 'radio', 'checkbox', 'switch']
@@ -68,7 +69,17 @@ export function findLayoutDefects() {
     if (!name) {
       defects.push(`Control without a label: ${control.role}`);
     }
-    if (Math.min(control.offsetWidth, control.offsetHeight) < MIN_TARGET_SIZE) {
+    // A calendar's seven columns cannot each be 48 dp wide on a 320 dp screen.
+    const isNarrowCalendarDay =
+      window.innerWidth < 7 * MIN_TARGET_SIZE &&
+      control.closest('[data-testid=days]');
+    const minWidth = isNarrowCalendarDay
+      ? MIN_CALENDAR_DAY_WIDTH
+      : MIN_TARGET_SIZE;
+    if (
+      control.offsetWidth < minWidth ||
+      control.offsetHeight < MIN_TARGET_SIZE
+    ) {
       defects.push(`Touch target below 48 dp: ${name}`);
     }
   }

@@ -4,12 +4,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useState, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import DateTimePicker, {
   type CalendarComponents,
   type DateType,
 } from 'react-native-ui-datepicker';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {useServices} from '../../hooks/useServices';
+import {spacing} from '../../theme';
 import {CalendarDay, CalendarMarksContext} from './CalendarDay';
 import {Column} from './Column';
 import {IconButton} from './IconButton';
@@ -92,8 +94,12 @@ export const Calendar: FC<Props> = ({
           maxDate={maxDate}
           components={PICKER_COMPONENTS}
           onChange={({date}) => onDatePress(fromPickerDate(date))}
+          style={styles.grid}
         />
       </CalendarMarksContext>
     </Column>
   );
 };
+
+// The grid extends into the gutter, so that seven 48 dp cells fit in 360 dp.
+const styles = StyleSheet.create({grid: {marginHorizontal: -spacing.sm}});
