@@ -10,7 +10,7 @@ const TOTAL_LABEL_PATTERN =
 export function cleanText(text: string): string {
   return text
     .slice(0, MAX_CELL_LENGTH)
-    .normalize('NFC')
+    .normalize('NFKC')
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

@@ -15,7 +15,7 @@ export type LoanIdentity = {
 /** Ignores case, spacing and the dots after initials. */
 export function toNameKey(name: string): string {
   return name
-    .normalize('NFC')
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/\s|(?<!\d)\./g, '');
 }

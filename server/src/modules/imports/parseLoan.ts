@@ -93,14 +93,12 @@ export function parseLoan(
     totalPayable: readRequired('totalPayable', parsePositiveAmount),
     instalmentAmount: readRequired('instalmentAmount', parsePositiveAmount),
   };
-  const loan = {
-    ...terms,
-    openingPaidAmount: readPaidAmount(
-      reader,
-      terms.totalPayable,
-      settings.isBalanceRequired,
-    ),
-  };
+  const openingPaidAmount = readPaidAmount(
+    reader,
+    terms.totalPayable,
+    settings.isBalanceRequired,
+  );
+  const loan = {openingPaidAmount, ...terms};
   const [violation] = validateLoanAmounts(loan);
   if (violation) {
     throw reader.createError(violation.field, violation.code);

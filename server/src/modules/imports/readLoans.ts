@@ -6,9 +6,10 @@ import {
 } from '../../spreadsheets/parseDateCell';
 import {assertRowLimit, getCell, type SheetRow} from '../../spreadsheets/sheet';
 import {isTotalLabel} from '../../spreadsheets/text';
+import {isPlaceholder} from './cellParsers';
 import {type LoanValues, parseLoan, type TableSettings} from './parseLoan';
 import {createRowReader, InvalidRowError} from './rowReader';
-import type {RowError} from './schemas';
+import type {ImportField, RowError} from './schemas';
 import type {LoanTable} from './tables';
 
 const ROWS_PER_BATCH = 2000;
@@ -36,19 +37,18 @@ function resolveDittoMarks(rows: SheetRow[]): SheetRow[] {
 /** False for a total, a heading, a note and a numbered but unused row. A customer may be called Total Gas. */
 function isLoanRow(table: LoanTable, row: SheetRow): boolean {
   const {getText} = createRowReader(table, row);
+  const hasValue = (field: ImportField): boolean =>
+    !isPlaceholder(getText(field));
+  const hasDetails = hasValue('phone') || hasValue('startDate');
   if (row.cells.some(isTotalLabel) && !parseDateCell(getText('startDate'))) {
-    return Boolean(getText('name') && getText('scheduleType'));
+    return hasValue('name') && hasDetails && hasValue('instalmentAmount');
   }
   const isNote = row.cells.slice(1).every(cell => cell === '');
-  const identityTexts = [
-    getText('name'),
-    getText('phone'),
-    getText('startDate'),
-  ];
   return (
     !isNote &&
-    (identityTexts.some(Boolean) ||
-      Boolean(getText('accountNumber') && getText('principal')))
+    (hasValue('name') ||
+      hasDetails ||
+      (hasValue('accountNumber') && hasValue('principal')))
   );
 }
 
@@ -81,10 +81,10 @@ function readLoan(
     throw reader.createError('name', 'extra_cells');
   }
   return {
-    ...parseLoan(reader, settings),
     sheetName: table.sheetName,
     row: row.rowNumber,
     accountColumn: table.columnsByField.get('accountNumber')?.header ?? '',
+    ...parseLoan(reader, settings),
   };
 }
 

@@ -2,6 +2,7 @@ import {LANGUAGES, LIMITS} from '@dinavaravu/domain';
 import {z} from 'zod';
 import {defineRoute} from '../../http/defineRoute';
 import {idParamsSchema} from '../../http/fields';
+import {WORKBOOK_CONTENT_TYPE} from '../reports/formats/workbook';
 import {
   importMappingSchema,
   importPreviewSchema,
@@ -10,9 +11,6 @@ import {
 import {commitImport, previewImport, rematchColumns} from './service';
 import {buildTemplate} from './template';
 
-const XLSX_CONTENT_TYPE =
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
 export const importRoutes = [
   defineRoute({
     method: 'get',
@@ -20,9 +18,9 @@ export const importRoutes = [
     summary: 'Download the blank import template',
     access: 'manager',
     query: z.object({lang: z.enum(LANGUAGES).optional()}),
-    response: [XLSX_CONTENT_TYPE],
+    response: [WORKBOOK_CONTENT_TYPE],
     handleRequest: async ({context, query}) => ({
-      contentType: XLSX_CONTENT_TYPE,
+      contentType: WORKBOOK_CONTENT_TYPE,
       fileName: 'dinavaravu-template.xlsx',
       content: await buildTemplate(query.lang ?? context.staff.lang),
     }),

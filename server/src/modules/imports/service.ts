@@ -3,6 +3,7 @@ import {setImmediate} from 'node:timers/promises';
 import type {StaffContext} from '../../context';
 import type {UploadedFile} from '../../http/defineRoute';
 import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
+import {runExclusively} from '../../spreadsheets/runExclusively';
 import {recordAuditEvent} from '../audit/service';
 import {assertNotLapsed} from '../subscription/service';
 import {
@@ -54,13 +55,15 @@ async function createPreview(
   };
 }
 
-export async function previewImport(
+export function previewImport(
   context: StaffContext,
   {fileName, content}: UploadedFile,
 ): Promise<ImportPreview> {
   assertNotLapsed(context);
-  const sheets = await readSpreadsheet(content);
-  return createPreview(context, {fileName, sheets, mapping: {columns: []}});
+  return runExclusively(async () => {
+    const sheets = await readSpreadsheet(content);
+    return createPreview(context, {fileName, sheets, mapping: {columns: []}});
+  });
 }
 
 /** Returns a preview with a new id, so that a commit always saves what its own preview showed. */
@@ -74,14 +77,12 @@ export function rematchColumns(
   const unchangedColumns = source.mapping.columns.filter(
     column => !changes.columns.some(change => change.key === column.key),
   );
-  return createPreview(context, {
-    ...source,
-    mapping: {
-      ...source.mapping,
-      ...changes,
-      columns: [...unchangedColumns, ...changes.columns],
-    },
-  });
+  const mapping = {
+    ...source.mapping,
+    ...changes,
+    columns: [...unchangedColumns, ...changes.columns],
+  };
+  return runExclusively(() => createPreview(context, {...source, mapping}));
 }
 
 /** Runs in the command's transaction. It plans again, because the book may have changed since the preview. */

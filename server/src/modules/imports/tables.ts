@@ -72,9 +72,14 @@ function splitSections(rows: SheetRow[]): Section[] {
       sections.push({headers: row.cells, rows: []});
     }
   }
-  return sections.length > 0
-    ? sections.filter(section => section.rows.length > 0)
-    : [{headers: [], rows}];
+  // A sheet of notes has no header either, but its rows are too short for a loan.
+  if (
+    sections.length === 0 &&
+    rows.some(row => row.cells.filter(Boolean).length >= MIN_HEADER_MATCH_COUNT)
+  ) {
+    return [{headers: [], rows}];
+  }
+  return sections.filter(section => section.rows.length > 0);
 }
 
 function buildTable(
@@ -133,10 +138,7 @@ export function findLoanTables(
     })),
   );
   if (tables.length === 0) {
-    throw new ApiError(
-      'spreadsheet_empty',
-      'file has no rows under its header.',
-    );
+    throw new ApiError('spreadsheet_empty', 'file has no table of loans.');
   }
   const isCsv = sheets.every(sheet => sheet.name === null);
   if (isCsv) {

@@ -6,6 +6,7 @@ import {reconciliations, type ReconciliationStatus} from '../../db/schema';
 import {runInTransaction} from '../../db/transaction';
 import type {UploadedFile} from '../../http/defineRoute';
 import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
+import {runExclusively} from '../../spreadsheets/runExclusively';
 import {annotateEntry} from '../entries/proofFlags';
 import {assertNotLapsed} from '../subscription/service';
 import {matchEntries, type MatchItem} from './matchEntries';
@@ -83,7 +84,8 @@ export async function reconcileStatement(
   {fileName, content}: UploadedFile,
 ): Promise<Reconciliation> {
   assertNotLapsed(context);
-  const statement = readStatement(await readSpreadsheet(content));
+  const sheets = await runExclusively(() => readSpreadsheet(content));
+  const statement = readStatement(sheets);
   await setImmediate();
   return runInTransaction(context.db, () =>
     storeResult(context, fileName, statement),

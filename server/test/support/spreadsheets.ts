@@ -1,0 +1,43 @@
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
+import Papa from 'papaparse';
+import writeExcelFile from 'write-excel-file/node';
+
+export function buildCsv(rows, options) {
+  return Buffer.from(Papa.unparse(rows, options));
+}
+
+export function parseCsv(content) {
+  return Papa.parse(content.toString().trim()).data;
+}
+
+/** Converts a text as Excel does when it is typed: to a number cell, a date cell or no cell. */
+function toCell(value) {
+  if (/^\d{4}-\d\d-\d\d$/.test(value)) {
+    return {value: new Date(value), format: 'dd/mm/yyyy'};
+  }
+  if (/^\+?\d+(\.\d+)?(E\+\d+)?$/.test(value)) {
+    return Number(value);
+  }
+  return value || null;
+}
+
+export function buildWorkbook(rowsBySheetName) {
+  return writeExcelFile(
+    Object.entries(rowsBySheetName).map(([sheet, rows]) => ({
+      sheet,
+      data: rows.map(row => row.map(toCell)),
+    })),
+  ).toBuffer();
+}
+
+/** Returns `workbook` with the XML of its first sheet replaced by the result of `editXml`. */
+export function editSheetXml(workbook, editXml) {
+  const parts = unzipSync(workbook);
+  const path = 'xl/worksheets/sheet1.xml';
+  parts[path] = strToU8(editXml(strFromU8(parts[path])));
+  return Buffer.from(zipSync(parts, {level: 1}));
+}
+
+export function uploadFile(client, path, content, fileName = 'book.csv') {
+  return client.post(path).attach('file', Buffer.from(content), fileName);
+}
