@@ -1,0 +1,22 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Schemas} from '../../../api/types';
+import {ListRow} from '../../ui';
+
+type Props = {rowError: Schemas['ImportRowError']};
+
+export const RowErrorRow = memo(({rowError}: Props) => {
+  const {t} = useTranslation();
+  const {sheetName, row, customerName, cause, column, value} = rowError;
+  return (
+    <ListRow
+      icon={CircleAlert}
+      tone="danger"
+      title={[sheetName, t('import.row', {row: String(row)}), customerName]
+        .filter(Boolean)
+        .join(' · ')}
+      subtitle={t(`import.causes.${cause}`, {column, value})}
+    />
+  );
+});
