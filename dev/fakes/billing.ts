@@ -10,6 +10,8 @@ export function createFakeBilling(api: ApiClient): BillingService {
     async purchase() {
       await readResponse(
         api.POST('/subscription/renewal-request', {
+          // openapi-fetch calls pathSerializer only if params.path is set.
+          params: {path: {} as never},
           pathSerializer: url =>
             url.replace('/subscription/renewal-request', '/dev/purchase'),
         }),
