@@ -59,3 +59,16 @@ test('the support contact stays text', async () => {
 
   expect(text).toContain('Help &#60;help@example.com&#62;');
 });
+
+test('each font of a page is served', async () => {
+  const {anonymous} = await startTestServer();
+  const {text} = await anonymous.get('/privacy');
+
+  const responses = await Promise.all(
+    [...text.matchAll(/url\((.+?)\)/g)].map(([, path]) =>
+      anonymous.get(`/${path}`),
+    ),
+  );
+
+  expect(responses.map(({type}) => type)).toEqual(['font/ttf', 'font/ttf']);
+});

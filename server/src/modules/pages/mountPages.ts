@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import {
   DELETION_NOTICE,
   type Language,
@@ -6,6 +7,7 @@ import {
 import type {Express, Request} from 'express';
 import helmet from 'helmet';
 import type {AppConfig} from '../../config';
+import {FONT_PATHS} from '../../paths';
 import {renderNoticePage} from './renderNoticePage';
 
 const PRIVACY_PAGE = {path: '/privacy', notices: PRIVACY_NOTICE};
@@ -23,6 +25,14 @@ function chooseLanguage(request: Request): Language {
 
 /** Serves the public pages that the app stores link to. They are HTML, so they get every helmet header. */
 export function mountPages(app: Express, {supportContact}: AppConfig): void {
+  for (const [weight, fontPath] of Object.entries(FONT_PATHS)) {
+    app.get(`/fonts/${weight}.ttf`, async (_request, response) => {
+      response
+        .set('Cache-Control', 'public, max-age=604800')
+        .type('ttf')
+        .send(await readFile(fontPath));
+    });
+  }
   for (const {path, notices, relatedPage} of PAGES) {
     app.get(path, helmet(), (request, response) => {
       const language = chooseLanguage(request);

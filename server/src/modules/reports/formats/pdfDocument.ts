@@ -1,7 +1,7 @@
-import {createRequire} from 'node:module';
 import {buffer} from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import type {FileResponse} from '../../../http/defineRoute';
+import {FONT_PATHS} from '../../../paths';
 
 export const PDF_CONTENT_TYPE = 'application/pdf';
 
@@ -22,17 +22,6 @@ export const COLORS = {
 export const MARGIN = 40;
 export const CONTENT_WIDTH = 515;
 const FOOTER_HEIGHT = 56;
-
-// Hind Madurai has Tamil, Latin and ₹, so one font serves names in either script.
-const {resolve} = createRequire(import.meta.url);
-const FONT_PATHS = {
-  regular: resolve(
-    '@expo-google-fonts/hind-madurai/400Regular/HindMadurai_400Regular.ttf',
-  ),
-  bold: resolve(
-    '@expo-google-fonts/hind-madurai/600SemiBold/HindMadurai_600SemiBold.ttf',
-  ),
-};
 
 export type Pdf = PDFKit.PDFDocument;
 
