@@ -40,7 +40,12 @@ export const OptionCard: FC<Props> = ({
         disabled={isDisabled}
         onPress={() => onPress()}
         style={[styles.card, cardColors, isDisabled && styles.disabled]}>
-        {leading ?? (Icon && <Icon color={colors.text} size={sizes.icon} />)}
+        {leading ??
+          (Icon && (
+            <View>
+              <Icon color={colors.text} size={sizes.icon} />
+            </View>
+          ))}
         <View style={styles.labels}>
           <Text variant="label">{label}</Text>
           {description ? (

@@ -10,5 +10,9 @@ export const useOnlineCommand = <Result, Input = void>(
   return useMutation({
     mutationFn: input => sendCommand(api, input),
     onSuccess: () => requestSync(),
+    // The failure may be the lost response of a success. The error does not wait for this sync.
+    onError() {
+      requestSync();
+    },
   });
 };

@@ -37,7 +37,9 @@ export const PrivacyScreen: FC = () => {
   return (
     <Screen header={<StackHeader title={title} />}>
       <HeroCard>
-        <IconTile icon={ShieldCheck} tone="plain" />
+        <Row>
+          <IconTile icon={ShieldCheck} tone="plain" />
+        </Row>
         <Text variant="label">{summary}</Text>
       </HeroCard>
       {sections.map(({id, heading, paragraphs}) => (

@@ -3,6 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {StaffRow} from '../../components/Settings/staff/StaffRow';
 import {
   Button,
@@ -19,6 +20,7 @@ import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
 import {useSyncRefresh} from '../../features/sync/useSyncRefresh';
 import type {AppScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
+import {spacing} from '../../theme';
 
 export const StaffScreen: FC<AppScreenProps<'Staff'>> = ({navigation}) => {
   const {t} = useTranslation();
@@ -54,6 +56,7 @@ export const StaffScreen: FC<AppScreenProps<'Staff'>> = ({navigation}) => {
         renderItem={({item}) => (
           <StaffRow member={item} isSelf={item.id === currentStaffId} />
         )}
+        ListFooterComponentStyle={styles.footer}
         ListFooterComponent={
           staff.length === 1 ? (
             <EmptyState
@@ -68,3 +71,5 @@ export const StaffScreen: FC<AppScreenProps<'Staff'>> = ({navigation}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({footer: {paddingTop: spacing.xl}});

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {Card, Column, Divider, IconTile, Row, Text} from '../../ui';
@@ -24,12 +25,14 @@ export const ActivityCard = memo(
               })}
               {isRefusal && subjectName ? ` · ${subjectName}` : ''}
             </Text>
-            <Text variant="caption" tone="secondary">
-              {t('activity.author', {
-                staffName,
-                time: formatDateTime(createdAt),
-              })}
-            </Text>
+            <Row isWrapping justify="space-between" style={styles.byline}>
+              <Text variant="caption" tone="secondary">
+                {t('activity.author', {staffName})}
+              </Text>
+              <Text variant="caption" tone="secondary">
+                {formatDateTime(createdAt)}
+              </Text>
+            </Row>
           </Column>
         </Row>
         {details.length > 0 && (
@@ -46,3 +49,5 @@ export const ActivityCard = memo(
     );
   },
 );
+
+const styles = StyleSheet.create({byline: {rowGap: 0}});
