@@ -88,6 +88,11 @@
       [style*='drop-shadow'] {
         box-shadow: none !important;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, its list loses its scroll position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -75,11 +75,11 @@ export const StopRow = memo<Props>(
                   />
                 )}
               </Row>
-              <Row
-                isWrapping
-                justify={hasCollectButton ? 'flex-start' : 'space-between'}
-                style={styles.textRow}>
-                <Text variant="caption" tone="secondary">
+              <Row isWrapping justify="space-between" style={styles.textRow}>
+                <Text
+                  variant="caption"
+                  tone="secondary"
+                  style={hasCollectButton && styles.fullWidth}>
                   {line?.area || line?.name}
                 </Text>
                 <Text variant="caption" tone="secondary">
@@ -130,6 +130,7 @@ const styles = StyleSheet.create({
     gap: TILE_GAP,
     padding: spacing.md,
   },
+  fullWidth: {width: '100%'},
   textRow: {rowGap: 0},
   name: {flexGrow: 1, flexShrink: 1, flexBasis: 112},
   badges: {marginTop: spacing.xs},

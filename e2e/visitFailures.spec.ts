@@ -1,0 +1,114 @@
+import {
+  addBorrowers,
+  getStopRow,
+  listEntries,
+  startVisit,
+  tapTwice,
+  waitForEntries,
+} from './support/collection';
+import {expect, test} from './support/fixtures';
+
+const SAVE_LABEL = 'Save ₹500.00 cash';
+
+test('a double tap on Save records once and stays on the receipt', async ({
+  business,
+  openApp,
+}) => {
+  await addBorrowers(business, 'Kannan');
+  const app = await startVisit(business, openApp);
+
+  await tapTwice(app, app.getButton(SAVE_LABEL), 'received from');
+
+  await waitForEntries(business, [{loanAccountId: business.loan.id}]);
+  await expect(app.getText('received from Meena Stores')).toBeVisible();
+});
+
+test('a double tap on Next records nothing for the next customer', async ({
+  business,
+  openApp,
+}) => {
+  await addBorrowers(business, 'Kannan');
+  const app = await startVisit(business, openApp);
+  await app.pressButton(SAVE_LABEL);
+
+  await tapTwice(app, app.getButton('Next: Kannan'), SAVE_LABEL);
+
+  await app.pressButton('Back');
+  await expect(app.getText('1 of 2 visited')).toBeVisible();
+});
+
+test('Back asks before it discards a typed amount', async ({
+  business,
+  openApp,
+}) => {
+  const app = await startVisit(business, openApp);
+  await app.chooseOption('Partial');
+  await app.fillField('Amount', '200');
+
+  await app.pressButton('Back');
+  await app.pressButton('Keep editing');
+
+  await expect(app.getField('Amount')).toHaveValue('200');
+});
+
+test('a discarded visit does not reopen at launch', async ({
+  business,
+  openApp,
+}) => {
+  const app = await startVisit(business, openApp);
+  await app.chooseOption('Partial');
+  await app.pressButton('Back');
+  await app.pressButton('Discard');
+  await expect(getStopRow(app)).toBeVisible();
+
+  await app.page.reload();
+
+  await expect(app.getButton('Next: Meena Stores')).toBeVisible();
+});
+
+test('a full disk gives "not saved" and no receipt', async ({
+  business,
+  openApp,
+}) => {
+  const app = await startVisit(business, openApp);
+  await app.updateDevice({isDiskFull: true});
+
+  await app.pressButton(SAVE_LABEL);
+
+  await expect(app.getText(app.t('errors.storage_full'))).toBeVisible();
+  await expect(app.getButton(SAVE_LABEL)).toBeVisible();
+  expect(await listEntries(business)).toEqual([]);
+});
+
+test('killed while the camera is open: the visit reopens with what was typed', async ({
+  business,
+  openApp,
+}) => {
+  const app = await startVisit(business, openApp);
+  await app.updateDevice({cameraOutcome: 'unresponsive'});
+  await app.chooseOption('Partial');
+  await app.fillField('Amount', '200');
+  await app.chooseOption('UPI');
+  await app.fillField('UPI reference', '700812345678');
+  await app.pressButton('Take photo');
+
+  await app.page.reload();
+
+  await expect(app.getField('Amount')).toHaveValue('200');
+  await expect(app.getField('UPI reference')).toHaveValue('700812345678');
+});
+
+test('GPS never answers: the entry saves at once, without a location', async ({
+  business,
+  openApp,
+}) => {
+  const app = await startVisit(business, openApp, {
+    device: {position: 'unresponsive'},
+  });
+
+  await app.pressButton(SAVE_LABEL);
+
+  await expect(app.getText('received from Meena Stores')).toBeVisible();
+  expect(await listEntries(business)).toEqual([]);
+  await waitForEntries(business, [{lat: null, flags: ['no_location']}]);
+});
