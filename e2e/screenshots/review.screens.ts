@@ -1,6 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {recordFullDay} from '../support/fullDay';
-import {openClose, pressCard, scrollToRow} from '../support/review';
+import {
+  approveClose,
+  openClose,
+  pressCard,
+  scrollToRow,
+} from '../support/review';
 import {captureScreen, expect, test} from './support/fixtures';
 
 const LONG_NAME = 'மீனாட்சிசுந்தரம் பாலசுப்பிரமணியன்';
@@ -12,7 +17,7 @@ test.describe('the demo business', () => {
     const app = await openApp('+919000000002');
     const {t, page} = app;
     await app.openTab(t('tabs.closeReview'));
-    for (const status of ['approved', 'open']) {
+    for (const status of ['approved', 'open', 'submitted']) {
       await app.chooseOption(t(`review.list.${status}.label`));
       await expect(app.getText(t('review.collected')).first()).toBeVisible();
       await captureScreen(app, `list-${status}`);
@@ -64,7 +69,7 @@ test('a close with every exception', async ({business, openApp}) => {
   const app = await openApp(owner.staff.phone);
   const {t} = app;
   await openClose(app, LONG_NAME, 'approved');
-  await expect(app.getText(t('review.variance'))).toBeVisible();
+  await expect(app.getText(t('day.variance'))).toBeVisible();
   await captureScreen(app, 'exceptions-summary');
   await scrollToRow(app, app.getText(t('review.group.changes')));
   await captureScreen(app, 'exceptions');
@@ -76,8 +81,9 @@ test('a close with every exception', async ({business, openApp}) => {
   await captureScreen(app, 'record-void');
 });
 
-test('a day in progress', async ({business, openApp}) => {
+test('a rejected day in progress', async ({business, openApp}) => {
   await recordFullDay(business);
+  await business.submitDay().then(() => business.reviewDay('rejected'));
   const app = await openApp(business.head.staff.phone);
   const {t} = app;
   await app.openTab(t('tabs.closeReview'));
@@ -96,4 +102,31 @@ test('a day in progress', async ({business, openApp}) => {
     app.getText(t('validation.variance_note_required')),
   ).toBeVisible();
   await captureScreen(app, 'submit-for-agent-invalid');
+});
+
+test('an approval that fails', async ({business, openApp}) => {
+  await business.openDay();
+  await business.submitDay();
+  const app = await openApp(business.head.staff.phone);
+  const {t} = app;
+  await openClose(app);
+  await expect(app.getButton(t('review.approve'))).toBeVisible();
+  await business.addEntry();
+  await approveClose(app);
+  await expect(app.getText(t('errors.totals_changed'))).toHaveCount(1);
+  await captureScreen(app, 'totals-changed');
+
+  await app.setOffline(true);
+  await approveClose(app);
+  await expect(app.getText(t('errors.network_error'))).toBeVisible();
+  await captureScreen(app, 'approve-offline');
+});
+
+test("a head's own close", async ({business, openApp}) => {
+  await business.openDay({}, business.head);
+  await business.submitDay({varianceNote: null}, business.head);
+  const app = await openApp(business.head.staff.phone);
+  await openClose(app, 'Test head');
+  await expect(app.getText(app.t('errors.own_close'))).toBeVisible();
+  await captureScreen(app, 'own-close');
 });

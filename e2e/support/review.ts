@@ -26,3 +26,22 @@ export async function scrollToRow({page}, locator) {
   }).toPass({intervals: [0]});
   await locator.evaluate(element => element.scrollIntoView());
 }
+
+export async function approveClose(app) {
+  const name = app.t('review.approve');
+  await app.pressButton(name);
+  await app.page
+    .getByRole('dialog')
+    .getByRole('button', {name, exact: true})
+    .click();
+}
+
+/** Submits the Close Day form that `app` shows. */
+export async function submitClose(app, countedCash) {
+  const {t} = app;
+  await app.fillField(t('day.countedCash'), countedCash);
+  await app.waitUntilSynced();
+  await app.pressButton(t('day.submitForReview'));
+  await app.pressButton(t('day.submit'));
+  await expect(app.getText(t('day.awaitingReview'))).toBeVisible();
+}

@@ -1,24 +1,25 @@
-import {getDayStatus, parseDaySessionId} from '@dinavaravu/domain';
+import {parseDaySessionId} from '@dinavaravu/domain';
 import {type FC, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorCode} from '../../api/errors';
 import {QueryContent} from '../../components/common/QueryContent';
 import {CashBreakdown} from '../../components/Manager/review/CashBreakdown';
 import {CloseNotices} from '../../components/Manager/review/CloseNotices';
-import {CloseStatusBadge} from '../../components/Manager/review/CloseStatusBadge';
 import {CloseSummary} from '../../components/Manager/review/CloseSummary';
+import {DayHeader} from '../../components/Manager/review/DayHeader';
 import {DayList} from '../../components/Manager/review/DayList';
 import {DayNotOpened} from '../../components/Manager/review/DayNotOpened';
 import {RecordSheet} from '../../components/Manager/review/RecordSheet';
 import {ReviewActions} from '../../components/Manager/review/ReviewActions';
 import {SubmitForAgentSheet} from '../../components/Manager/review/SubmitForAgentSheet';
-import {Button, Screen, SkeletonList, StackHeader} from '../../components/ui';
+import {Button, Screen, SkeletonList} from '../../components/ui';
 import {
   selectCurrentStaff,
   selectStaffById,
 } from '../../features/records/cacheSelectors';
 import {listDayRecords} from '../../features/review/dayRecords';
 import {useCloseDetail} from '../../features/review/queries';
+import {selectBusinessDate} from '../../features/sync/selectors';
 import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
 import {useSyncRefresh} from '../../features/sync/useSyncRefresh';
 import {useDateFormat} from '../../hooks/useDateFormat';
@@ -36,6 +37,7 @@ export const DayDetailScreen: FC<AppScreenProps<'DayDetail'>> = ({
   const query = useCloseDetail(daySessionId);
   const refreshProps = useSyncRefresh(query.refetch);
   const readOnlyReason = useReadOnlyReason();
+  const today = useAppSelector(selectBusinessDate);
   const viewer = useAppSelector(selectCurrentStaff);
   const agent = useAppSelector(state => selectStaffById(state).get(staffId));
   const [isSubmitSheetOpen, setIsSubmitSheetOpen] = useState(false);
@@ -43,17 +45,17 @@ export const DayDetailScreen: FC<AppScreenProps<'DayDetail'>> = ({
   const isOwnDay = staffId === viewer.id;
   const record = close && listDayRecords(close).find(({id}) => id === recordId);
 
+  const openOwnDay = (): void =>
+    date === today
+      ? navigation.navigate('AgentTabs')
+      : navigation.navigate('EarlierDay', {daySessionId});
+
   const renderFooter = (): ReactNode => {
     if (close?.status === 'submitted') {
       return <ReviewActions close={close} />;
     }
     if (isOwnDay && query.isFetched && close?.status !== 'approved') {
-      return (
-        <Button
-          label={t('dashboard.ownDay')}
-          onPress={() => navigation.navigate('AgentTabs')}
-        />
-      );
+      return <Button label={t('dashboard.ownDay')} onPress={openOwnDay} />;
     }
     return (
       close?.status === 'open' && (
@@ -86,17 +88,10 @@ export const DayDetailScreen: FC<AppScreenProps<'DayDetail'>> = ({
     <Screen
       isScrollable={false}
       header={
-        <StackHeader
-          title={close?.agentName ?? agent?.name ?? t('review.title')}
-          subtitle={formatDay(date)}
-          actions={
-            close && (
-              <CloseStatusBadge
-                status={getDayStatus(close)}
-                isSelfApproved={close.isSelfApproved}
-              />
-            )
-          }
+        <DayHeader
+          name={close?.agentName ?? agent?.name ?? t('review.title')}
+          date={date}
+          close={close}
         />
       }
       footer={renderFooter()}>

@@ -5,7 +5,7 @@ import type {Schemas} from '../../../api/types';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {Badge, Card, ProgressBar, Row, Text} from '../../ui';
 import {AgentHeading} from '../review/AgentHeading';
-import {CloseStatusBadge} from '../review/CloseStatusBadge';
+import {describeDayStatus} from '../review/describeDayStatus';
 
 type Props = {
   agent: Schemas['AgentProgress'];
@@ -50,7 +50,7 @@ export const AgentCard: FC<Props> = ({agent, nowMs, onPress}) => {
         </Text>
       </Row>
       <Row isWrapping>
-        <CloseStatusBadge status={agent.dayStatus} />
+        <Badge {...describeDayStatus(t, agent.dayStatus)} />
         {skippedCount > 0 && (
           <Badge label={t('dashboard.skips', {count: skippedCount})} />
         )}

@@ -6,7 +6,7 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {Badge, Card, Row} from '../../ui';
 import {AgentHeading} from './AgentHeading';
-import {CloseStatusBadge} from './CloseStatusBadge';
+import {describeDayStatus} from './describeDayStatus';
 import {VarianceBadge} from './VarianceBadge';
 
 type Props = {close: Schemas['CloseSummary']; today: string};
@@ -16,6 +16,10 @@ export const CloseCard: FC<Props> = memo(({close, today}) => {
   const {formatDay} = useDateFormat();
   const {navigate} = useAppNavigation();
   const status = getDayStatus(close);
+  const isNeverClosed = status === 'open' && close.date < today;
+  // The list's filter already says submitted or approved.
+  const hasStatusBadge =
+    close.isSelfApproved || (close.status === 'open' && !isNeverClosed);
   return (
     <Card onPress={() => navigate('DayDetail', {daySessionId: close.id})}>
       <AgentHeading
@@ -27,13 +31,11 @@ export const CloseCard: FC<Props> = memo(({close, today}) => {
         amountCaption={t('review.collected')}
       />
       <Row isWrapping>
-        {status === 'open' && close.date < today ? (
+        {isNeverClosed && (
           <Badge tone="warning" label={t('review.neverClosed')} />
-        ) : (
-          <CloseStatusBadge
-            status={status}
-            isSelfApproved={close.isSelfApproved}
-          />
+        )}
+        {hasStatusBadge && (
+          <Badge {...describeDayStatus(t, status, close.isSelfApproved)} />
         )}
         {close.variance !== null && (
           <VarianceBadge hasAmount variance={close.variance} />

@@ -50,7 +50,7 @@ export const CloseSummary: FC<{close: Schemas['CloseDetail']}> = ({close}) => {
       <Divider />
       <Figure
         variant="display"
-        label={t('review.variance')}
+        label={t('day.variance')}
         value={`${variance > 0 ? '+' : ''}${formatPaise(variance)}`}
         trailing={<VarianceBadge variance={variance} />}
       />

@@ -3,6 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../../hooks/useServices';
+import {formatPhone} from '../../../utils/phone';
 import {Button, EmptyState, showToast} from '../../ui';
 
 export const DayNotOpened: FC<{phone?: string | null}> = ({phone}) => {
@@ -20,7 +21,12 @@ export const DayNotOpened: FC<{phone?: string | null}> = ({phone}) => {
           onPress={() =>
             share
               .openDialer(phone)
-              .catch(() => showToast(t('errors.unexpected'), 'danger'))
+              .catch(() =>
+                showToast(
+                  t('customers.callFailed', {phone: formatPhone(phone)}),
+                  'danger',
+                ),
+              )
           }
         />
       ) : null}

@@ -1,8 +1,7 @@
 import {formatPaise, type ReviewDecision} from '@dinavaravu/domain';
-import Check from 'lucide-react-native/icons/check';
-import X from 'lucide-react-native/icons/x';
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {getErrorCode} from '../../../api/errors';
 import type {Schemas} from '../../../api/types';
 import {useReviewClose} from '../../../features/review/commands';
@@ -14,8 +13,8 @@ import {
   Column,
   ConfirmDialog,
   ReasonSheet,
+  Row,
   showToast,
-  SplitRow,
   SummaryLine,
 } from '../../ui';
 
@@ -70,19 +69,19 @@ export const ReviewActions: FC<{close: Close}> = ({close}) => {
       {getErrorCode(command.error) === 'totals_changed' && (
         <Banner tone="danger" message={t('errors.totals_changed')} />
       )}
-      <SplitRow>
+      <Row isWrapping>
         <Button
           variant="danger"
-          icon={X}
+          style={styles.button}
           label={t('review.reject')}
           onPress={() => startReview('rejected')}
         />
         <Button
-          icon={Check}
+          style={styles.button}
           label={t('review.approve')}
           onPress={() => startReview('approved')}
         />
-      </SplitRow>
+      </Row>
       <ConfirmDialog
         isVisible={draft?.decision === 'approved'}
         title={t('review.approveTitle', {name: agentName})}
@@ -102,7 +101,7 @@ export const ReviewActions: FC<{close: Close}> = ({close}) => {
             value={formatPaise(totals.expectedUpi)}
           />
           <SummaryLine
-            label={t('review.variance')}
+            label={t('day.variance')}
             value={formatPaise(variance)}
             tone={variance === 0 ? 'success' : 'danger'}
           />
@@ -124,3 +123,6 @@ export const ReviewActions: FC<{close: Close}> = ({close}) => {
     </>
   );
 };
+
+// Widths follow the labels, so both Tamil buttons fit in one row at 320 dp.
+const styles = StyleSheet.create({button: {flexGrow: 1}});

@@ -1,8 +1,7 @@
 import type {TFunction} from 'i18next';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type {Schemas} from '../../../api/types';
 import type {DayRecord} from '../../../features/review/dayRecords';
+import {CASH_MOVEMENT_STYLES, EXPENSE_ICONS} from '../../Agent/day/dayRecords';
 import {
   describeEntry,
   ENTRY_KIND_STYLES,
@@ -34,15 +33,14 @@ export function describeRecord(
       return describeReviewEntry(t, record);
     case 'expense':
       return {
-        icon: ReceiptText,
+        icon: EXPENSE_ICONS[record.category],
         tone: 'brand',
         title: t(`domain.expenseCategory.${record.category}`),
         detail: record.note,
       };
     case 'cashMovement':
       return {
-        icon: ArrowLeftRight,
-        tone: 'info',
+        ...CASH_MOVEMENT_STYLES[record.kind],
         title: `${t(`domain.cashMovementKind.${record.kind}`)} · ${t(`domain.cashMovementReason.${record.reason}`)}`,
         detail: record.note,
       };
