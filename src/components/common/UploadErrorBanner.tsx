@@ -5,13 +5,13 @@ import type {SpreadsheetUpload} from '../../features/files/useSpreadsheetUpload'
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {Banner} from '../ui';
 
-/** Says why a file was refused, if it was. */
+/** Says why a file was refused, if it was. `StatusBanners` explains a lapse. */
 export const UploadErrorBanner: FC<{upload: SpreadsheetUpload}> = ({
   upload: {error, fileName, retryUpload},
 }) => {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
-  if (!error) {
+  if (!error || getErrorCode(error) === 'lapsed') {
     return null;
   }
   const rowNumber = error instanceof AppError && error.details.rowNumber;

@@ -31,7 +31,7 @@ export const useSpreadsheetUpload = <Result>(
       return sendFile(file);
     },
   });
-  // A callback of `mutate` is not called once the user has left the screen.
+  // Passed to `mutate`, so that `onSuccess` does not navigate after the user has left the screen.
   const startUpload = (file?: PickedDocument | null) =>
     file && upload.mutate(file, {onSuccess});
   const picker = useMutation({

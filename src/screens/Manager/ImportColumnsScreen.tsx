@@ -6,10 +6,10 @@ import {ImportColumnRow} from '../../components/Manager/import/ImportColumnRow';
 import {MissingColumnsBanners} from '../../components/Manager/import/MissingColumnsBanners';
 import {
   Button,
-  OptionGroup,
   OptionSheet,
   Screen,
   ScreenList,
+  SelectField,
   showToast,
   StackHeader,
   Text,
@@ -78,8 +78,7 @@ export const ImportColumnsScreen: FC<AppScreenProps<'ImportColumns'>> = ({
           <>
             <MissingColumnsBanners preview={preview} />
             {!hasSchedules && (
-              <OptionGroup
-                direction="row"
+              <SelectField
                 label={t('import.defaultSchedule')}
                 options={SCHEDULE_TYPES.map(value => ({
                   value,

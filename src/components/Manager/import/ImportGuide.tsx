@@ -33,8 +33,12 @@ export const ImportGuide: FC<Props> = ({
   return (
     <>
       <SummaryCard>
-        <IconTile icon={FileSpreadsheet} tone="accent" />
-        <Text variant="title">{t('import.guideTitle')}</Text>
+        <Row gap="md">
+          <IconTile icon={FileSpreadsheet} tone="accent" />
+          <Column isFlexible>
+            <Text variant="heading">{t('import.guideTitle')}</Text>
+          </Column>
+        </Row>
         <Text tone="secondary">{t('import.guideMessage')}</Text>
       </SummaryCard>
       <Card>

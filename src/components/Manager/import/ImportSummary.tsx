@@ -1,7 +1,10 @@
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import CopyCheck from 'lucide-react-native/icons/copy-check';
+import FileX from 'lucide-react-native/icons/file-x';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ImportPreview} from '../../../features/imports/useImportPreview';
-import {Banner} from '../../ui';
+import {EmptyState} from '../../ui';
 import {ImportTotalsCard} from './ImportTotalsCard';
 
 /** The totals that the import would add, or why it would add nothing. */
@@ -21,22 +24,33 @@ export const ImportSummary: FC<{preview: ImportPreview}> = ({preview}) => {
     );
   }
   if (preview.incompleteTables.length > 0) {
-    return null;
-  }
-  if (preview.rowErrors.length > 0) {
     return (
-      <Banner
+      <EmptyState
+        icon={Columns3}
         tone="warning"
+        title={t('import.columnsNeeded')}
+      />
+    );
+  }
+  if (hasExistingLoans && preview.rowErrors.length === 0) {
+    return (
+      <EmptyState
+        icon={CopyCheck}
+        tone="success"
         title={t('import.nothingNew')}
-        message={t('import.fixAndRepeat')}
+        message={t('import.allImported')}
       />
     );
   }
   return (
-    <Banner
-      tone={hasExistingLoans ? 'success' : 'warning'}
+    <EmptyState
+      isCompact
+      icon={FileX}
+      tone="warning"
       title={t('import.nothingNew')}
-      message={t(hasExistingLoans ? 'import.allImported' : 'import.noLoans')}
+      message={t(
+        preview.rowErrors.length > 0 ? 'import.fixAndRepeat' : 'import.noLoans',
+      )}
     />
   );
 };
