@@ -1,4 +1,5 @@
 import {lapseSubscription} from '../server/test/support/businessEvents';
+import {DAY_MS} from '../server/test/support/loopbackServer';
 import {expect, test} from './support/fixtures';
 import {
   filterReport,
@@ -35,6 +36,31 @@ test('the chart follows the date range', async ({business, openApp}) => {
 
   await app.chooseOption('Yesterday');
 
+  await expect(app.getText('Nothing due or collected')).toBeVisible();
+});
+
+test('several days are charted against their due', async ({
+  business,
+  server,
+  openApp,
+}) => {
+  server.advanceTime(DAY_MS);
+
+  const app = await launchReports(openApp, business.head);
+
+  await expect(app.getText('Due ₹1,000.00')).toBeVisible();
+  await expect(app.getText(/^(Fri|Sat)$/)).toHaveCount(2);
+});
+
+test('picked dates set the range', async ({business, openApp}) => {
+  const app = await launchReports(openApp, business.head);
+  await app.chooseOption('Pick dates');
+
+  await app.pressButton('2');
+  await app.pressButton('6');
+  await app.pressButton('Use 2–6 Jan');
+
+  await expect(app.getText('2–6 Jan')).toBeVisible();
   await expect(app.getText('Nothing due or collected')).toBeVisible();
 });
 

@@ -7,7 +7,7 @@ import {QueryContent} from '../../components/common/QueryContent';
 import {CollectionChartCard} from '../../components/Manager/reports/CollectionChartCard';
 import {CustomerPickerSheet} from '../../components/Manager/reports/CustomerPickerSheet';
 import {ExportRow} from '../../components/Manager/reports/ExportRow';
-import {ReconciliationRow} from '../../components/Manager/reports/ReconciliationRow';
+import {LatestReconciliationRow} from '../../components/Manager/reconciliation/LatestReconciliationRow';
 import {ReportFilesSheet} from '../../components/Manager/reports/ReportFilesSheet';
 import {ReportHeader} from '../../components/Manager/reports/ReportHeader';
 import {REPORT_STYLES} from '../../components/Manager/reports/reportStyles';
@@ -115,7 +115,7 @@ export const ReportsScreen: FC<AppScreenProps<'Reports'>> = ({navigation}) => {
       </ListCard>
       {isOwner && (
         <ListCard>
-          <ReconciliationRow />
+          <LatestReconciliationRow />
           <ExportRow />
         </ListCard>
       )}

@@ -7,15 +7,19 @@ import {useLanguage} from '../../../hooks/useLanguage';
 import {Row, Text} from '../../ui';
 
 const LABEL_WIDTH = 80;
+const MAX_SHORT_WEEKDAY_COUNT = 5;
 /** The fractions of the axis that get a label when there is no room for every point's. */
-const LABEL_POSITIONS = [0, 1 / 3, 2 / 3, 1];
+const LABEL_POSITIONS = [0, 0.5, 1];
 
 /** Labels the points of a `TrendChart`. The outer labels align with its edges and the others with their points. */
 export const DateAxis: FC<{series: ChartSeries}> = ({
   series: {points, interval, spanDays},
 }) => {
   const {formatWeekday, formatDayMonth, formatMonth} = useDateFormat();
-  const weekdayWidth = useLanguage() === 'ta' ? 'narrow' : 'short';
+  const weekdayWidth =
+    useLanguage() === 'en' && points.length <= MAX_SHORT_WEEKDAY_COUNT
+      ? 'short'
+      : 'narrow';
   const isOneWeek = spanDays <= 7;
   const lastIndex = points.length - 1;
   const labelledIndexes = LABEL_POSITIONS.map(position =>

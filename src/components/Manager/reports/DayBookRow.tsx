@@ -17,7 +17,7 @@ import {AmountText, ListRow, Text} from '../../ui';
 
 type DayBookRecord = Schemas['DayBookRecord'];
 
-type Description = IconStyle & {title: string; detail?: string};
+type Description = IconStyle & {title: string; detail?: string | null};
 
 /** A record that failed to sync has only its type, its amount and its method or direction. */
 function describeRecord(t: TFunction, record: DayBookRecord): Description {
@@ -26,7 +26,10 @@ function describeRecord(t: TFunction, record: DayBookRecord): Description {
     return {
       ...(method ? PAYMENT_METHOD_STYLES[method] : ENTRY_KIND_STYLES.skip),
       title: record.customerName ?? t('reports.dayBook.collection'),
-      detail: entryKind && describeEntry(t, {...record, kind: entryKind}),
+      detail:
+        entryKind && entryKind !== 'full'
+          ? describeEntry(t, {...record, kind: entryKind})
+          : method && t(`domain.method.${method}`),
     };
   }
   if (type === 'expense') {

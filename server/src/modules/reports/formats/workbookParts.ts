@@ -11,6 +11,8 @@ export const XML_DECLARATION =
 
 /** Number formats below 164 are built in: 3 is `#,##0`, 4 is `#,##0.00`, 20 is `h:mm` and 49 is text. */
 const CELL_STYLES = {
+  // The first style is that of every empty cell.
+  general: '<xf numFmtId="0" fontId="0"/>',
   text: '<xf numFmtId="49" fontId="0" applyNumberFormat="1"/>',
   count: '<xf numFmtId="3" fontId="0" applyNumberFormat="1"/>',
   amount: '<xf numFmtId="4" fontId="0" applyNumberFormat="1"/>',
@@ -39,8 +41,9 @@ const STYLES_XML = [
   '<fill><patternFill patternType="gray125"/></fill>',
   '<fill><patternFill patternType="solid"><fgColor rgb="FFFFE9D4"/></patternFill></fill></fills>',
   '<borders count="1"><border/></borders>',
-  '<cellStyleXfs count="1"><xf/></cellStyleXfs>',
+  '<cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>',
   `<cellXfs count="${CELL_STYLE_NAMES.length}">${Object.values(CELL_STYLES).join('')}</cellXfs>`,
+  '<cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>',
   '</styleSheet>',
 ].join('');
 
