@@ -2,11 +2,14 @@ import {expect} from 'vitest';
 import {DAY_MS} from '../../server/test/support/loopbackServer';
 import {selectPendingItems} from '../../src/features/outbox/selectors';
 import {NETWORK_FAULTS} from '../support/phoneNetwork';
-import {advanceTime, pickItem} from './world';
+import {advanceTime, pickItem} from './system';
 
 const hasHeldRequest = phone => phone.network.listHeldPaths().length > 0;
 
-async function deliverRequests(_world, phone, choice) {
+const countHeldPulls = phone =>
+  phone.network.listHeldPaths().filter(path => path === '/sync').length;
+
+async function deliverRequests(_system, phone, choice) {
   for (
     let count = 0;
     count <= choice % 6 && hasHeldRequest(phone);
@@ -18,35 +21,35 @@ async function deliverRequests(_world, phone, choice) {
 
 export const networkSteps = {
   deliverRequests,
-  async reconnectPhone(_world, phone, choice) {
+  async reconnectPhone(_system, phone, choice) {
     phone.device.isDiskFull = false;
     if (!phone.getWorkspace()) {
       await phone.signIn(pickItem(phone.users, choice).phone);
     }
     await phone.completeSync();
   },
-  async disturbRequest(_world, phone, choice) {
+  async disturbRequest(_system, phone, choice) {
     const fault = pickItem(NETWORK_FAULTS, choice);
+    const pullCount = countHeldPulls(phone);
     const request =
       hasHeldRequest(phone) && (await phone.network.deliverRequest(fault));
     const isUnacknowledgedPush =
       request && request.headers.has('Server-Epoch') && fault !== 'duplicate';
     if (isUnacknowledgedPush) {
-      expect(
-        phone.network.listHeldPaths(),
-        'requests after an unacknowledged push',
-      ).not.toContain('/sync');
+      expect(countHeldPulls(phone), 'pulls after an unacknowledged push').toBe(
+        pullCount,
+      );
     }
   },
 };
 
 export const deviceFaultSteps = {
-  delayResponse: (_world, phone) =>
+  delayResponse: (_system, phone) =>
     hasHeldRequest(phone) && phone.network.delayResponse(),
-  deliverLateRequests: (_world, phone) => phone.network.deliverLateRequests(),
-  passTime: (world, _phone, choice) =>
-    advanceTime(world, pickItem([3000, 11_000, 61_000], choice)),
-  async failItemPermanently(_world, phone, choice) {
+  deliverLateRequests: (_system, phone) => phone.network.deliverLateRequests(),
+  passTime: (system, _phone, choice) =>
+    advanceTime(system, pickItem([3000, 11_000, 61_000], choice)),
+  async failItemPermanently(_system, phone, choice) {
     const item =
       phone.isReady() && pickItem(phone.select(selectPendingItems), choice);
     if (item) {
@@ -56,19 +59,20 @@ export const deviceFaultSteps = {
       }
     }
   },
-  killApp: (_world, phone) => phone.restartApp(),
-  killAppAtWrite: (_world, phone, choice) => phone.killAfterWrites(choice % 16),
-  fillDisk(_world, phone) {
+  killApp: (_system, phone) => phone.restartApp(),
+  killAppAtWrite: (_system, phone, choice) =>
+    phone.killAfterWrites(choice % 16),
+  fillDisk(_system, phone) {
     phone.device.isDiskFull = true;
   },
-  cutPower(_world, phone, choice) {
+  cutPower(_system, phone, choice) {
     phone.disk.rollBackStore('outbox', choice % 11);
     phone.disk.rollBackStore('cache', choice % 7);
     return phone.restartApp();
   },
-  deletePhoto(world, phone, choice) {
+  deletePhoto(system, phone, choice) {
     const record = pickItem(
-      world.savedRecords.filter(
+      system.savedRecords.filter(
         saved => saved.phone === phone && saved.proofKey,
       ),
       choice,
@@ -77,13 +81,13 @@ export const deviceFaultSteps = {
       record.isPhotoDeleted = true;
       phone.disk.values.delete(
         [...phone.disk.values.keys()].find(key =>
-          key.includes(record.proofKey),
+          key.endsWith(`${record.proofKey}.jpg`),
         ),
       );
     }
   },
-  changeClock(world, phone, choice) {
-    const timeMs = world.server.getTimeMs();
+  changeClock(system, phone, choice) {
+    const timeMs = system.server.getTimeMs();
     phone
       .getClock()
       .setTimeMs(
@@ -93,22 +97,22 @@ export const deviceFaultSteps = {
         ),
       );
   },
-  loseGpsSignal(_world, phone) {
+  loseGpsSignal(_system, phone) {
     phone.device.position = 'unresponsive';
   },
 };
 
 export const serverFaultSteps = {
   restartServer: ({server}) => server.restartApp(),
-  backUpServer(world) {
-    world.backup = {
-      ...world.server.createBackup(),
-      ownerVoidIds: world.ownerVoidIds,
+  backUpServer(system) {
+    system.backup = {
+      ...system.server.createBackup(),
+      ownerVoidIds: system.ownerVoidIds,
     };
   },
-  restoreServer(world) {
-    world.server.restoreBackup(world.backup);
+  restoreServer(system) {
+    system.server.restoreBackup(system.backup);
     // The exemption: no journal holds the online-only commands made after the backup.
-    world.ownerVoidIds = world.backup.ownerVoidIds;
+    system.ownerVoidIds = system.backup.ownerVoidIds;
   },
 };

@@ -19,13 +19,13 @@ const STORED_RECORDS_SQL = ['entries', 'expenses', 'cash_movements']
 const sortById = records =>
   records.toSorted((first, second) => first.id.localeCompare(second.id));
 
-const isVoided = (world, record) =>
-  world.ownerVoidIds.includes(record.id) ||
-  world.savedVoids.some(({id, isRefused}) => id === record.id && !isRefused);
+const isVoided = (system, record) =>
+  system.ownerVoidIds.includes(record.id) ||
+  system.savedVoids.some(({id, isRefused}) => id === record.id && !isRefused);
 
-function calculateExpectedTotals(world, {id, openingCash}) {
-  const records = world.savedRecords.filter(
-    record => record.daySessionId === id && !isVoided(world, record),
+function calculateExpectedTotals(system, {id, openingCash}) {
+  const records = system.savedRecords.filter(
+    record => record.daySessionId === id && !isVoided(system, record),
   );
   const sumByMethod = method =>
     sumAmounts(records.filter(record => record.method === method));
@@ -38,14 +38,14 @@ function calculateExpectedTotals(world, {id, openingCash}) {
   };
 }
 
-export function assertEachRecordStoredOnce(world) {
-  const expectedRecords = world.savedRecords.map(record => ({
+export function assertEachRecordStoredOnce(system) {
+  const expectedRecords = system.savedRecords.map(record => ({
     id: record.id,
     amount: record.amount,
-    isVoided: Number(isVoided(world, record)),
+    isVoided: Number(isVoided(system, record)),
   }));
   expect(
-    sortById(world.server.selectRows(STORED_RECORDS_SQL)),
+    sortById(system.server.selectRows(STORED_RECORDS_SQL)),
     "the server's records",
   ).toEqual(sortById(expectedRecords));
 }
@@ -82,12 +82,12 @@ export function assertOutboxSettled(phone) {
   expect(unsettledItems, 'unsent items').toEqual([]);
 }
 
-export function assertPhoneTotals(world, phone) {
+export function assertPhoneTotals(system, phone) {
   for (const session of phone.select(selectDaySessions)) {
     expect(
       phone.select(selectDay, session.id).totals,
       "a day's totals on a phone",
-    ).toMatchObject(calculateExpectedTotals(world, session));
+    ).toMatchObject(calculateExpectedTotals(system, session));
   }
 }
 
@@ -102,8 +102,8 @@ export async function assertCacheEqualsFreshPull({server}, phone, user) {
   }
 }
 
-export async function assertEveryDayApprovable(world, office) {
-  const sessions = world.server.selectRows(
+export async function assertEveryDayApprovable(system, office) {
+  const sessions = system.server.selectRows(
     "select id, status from day_sessions where status != 'approved' and business_id = ?",
     office.business.id,
   );
@@ -121,7 +121,7 @@ export async function assertEveryDayApprovable(world, office) {
     const session = await office.getSession(id);
     expect(session, 'an approved close').toMatchObject({
       status: 'approved',
-      ...calculateExpectedTotals(world, session),
+      ...calculateExpectedTotals(system, session),
     });
   }
 }

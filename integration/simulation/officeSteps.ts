@@ -1,6 +1,6 @@
 import {setSubscription} from '../../server/src/modules/subscription/service';
 import {DAY_MS} from '../../server/test/support/loopbackServer';
-import {advanceTime, pickItem} from './world';
+import {advanceTime, pickItem} from './system';
 
 const LAST_DATE = '2027-01-10';
 
@@ -42,21 +42,11 @@ export async function reactivateStaff({office, agents}) {
   }
 }
 
-/** What managers do online, and the passing of days. A lapse makes the server refuse some of it. */
-export const officeSteps = {
+export const reviewSteps = {
   approveDay: createReviewStep('approved'),
   rejectDay: createReviewStep('rejected'),
-  reassignLine: ({server, office, lines, agents}, _phone, choice) =>
-    office.head.put(`/assignments/${server.getDate()}`, {
-      assignments: [
-        {
-          lineId: pickItem(lines, choice).id,
-          agentId: pickItem([...agents, office.owner], choice).staff.id,
-        },
-      ],
-    }),
-  async voidAsOwner(world, _phone, choice) {
-    const {server, office} = world;
+  async voidAsOwner(system, _phone, choice) {
+    const {server, office} = system;
     const entries = server.selectRows(
       `select entries.id from entries join day_sessions on day_sessions.id = day_session_id
        where status = 'approved' and voided_at is null order by entries.rowid`,
@@ -71,12 +61,25 @@ export const officeSteps = {
         })
       ).ok
     ) {
-      world.ownerVoidIds = [...world.ownerVoidIds, id];
+      system.ownerVoidIds = [...system.ownerVoidIds, id];
     }
   },
-  changeSubscription: (world, _phone, choice) =>
+};
+
+/** What managers do online, and the passing of days. A lapse makes the server refuse some of it. */
+export const officeSteps = {
+  reassignLine: ({server, office, lines, agents}, _phone, choice) =>
+    office.head.put(`/assignments/${server.getDate()}`, {
+      assignments: [
+        {
+          lineId: pickItem(lines, choice).id,
+          agentId: pickItem([...agents, office.owner], choice).staff.id,
+        },
+      ],
+    }),
+  changeSubscription: (system, _phone, choice) =>
     setSubscriptionStatus(
-      world,
+      system,
       pickItem(['active', 'active', 'lapsed'], choice),
     ),
   deactivateAgent: ({office, agents}, _phone, choice) =>
@@ -84,9 +87,9 @@ export const officeSteps = {
       active: false,
     }),
   reactivateStaff,
-  passMidnight(world) {
-    if (world.server.getDate() < LAST_DATE) {
-      advanceTime(world, DAY_MS);
+  passMidnight(system) {
+    if (system.server.getDate() < LAST_DATE) {
+      advanceTime(system, DAY_MS);
     }
   },
 };

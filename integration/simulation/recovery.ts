@@ -3,13 +3,13 @@ import {retryItem} from '../../src/features/outbox/thunks';
 import {isFieldRecord} from '../../src/store/outboxItem';
 import {reactivateStaff, setSubscriptionStatus} from './officeSteps';
 import {assertPhoneBalances} from './stepInvariants';
-import {advanceTime} from './world';
+import {advanceTime} from './system';
 
 const POSITION_TIMEOUT_MS = 10_000;
 
 /** Signs each user of each phone in, the current one first, syncs and calls `visitPhone`. */
-export async function syncEveryUser(world, visitPhone) {
-  for (const phone of world.phones) {
+export async function syncEveryUser(system, visitPhone) {
+  for (const phone of system.phones) {
     await phone.completeSync();
     const isSignedIn = user =>
       phone.getWorkspace()?.credentials.staffId === user.id;
@@ -21,7 +21,7 @@ export async function syncEveryUser(world, visitPhone) {
         await phone.signIn(user.phone);
         await phone.completeSync();
       }
-      assertPhoneBalances(world, phone);
+      assertPhoneBalances(system, phone);
       await visitPhone?.(phone, user);
     }
   }
@@ -37,18 +37,18 @@ async function retryCommands(phone) {
   await phone.completeSync();
 }
 
-export async function stopFaults(world) {
-  setSubscriptionStatus(world, 'active');
-  await reactivateStaff(world);
-  for (const phone of world.phones) {
+export async function stopFaults(system) {
+  setSubscriptionStatus(system, 'active');
+  await reactivateStaff(system);
+  for (const phone of system.phones) {
     phone.killAfterWrites(Infinity);
     phone.device.isDiskFull = false;
     phone.network.failingIds.clear();
     await phone.network.deliverLateRequests();
   }
-  advanceTime(world, POSITION_TIMEOUT_MS);
-  await syncEveryUser(world, retryCommands);
+  advanceTime(system, POSITION_TIMEOUT_MS);
+  await syncEveryUser(system, retryCommands);
   // A record may have waited for a loan or an entry that another phone replayed in the first round.
-  await syncEveryUser(world);
-  await syncEveryUser(world);
+  await syncEveryUser(system);
+  await syncEveryUser(system);
 }

@@ -3,18 +3,19 @@ import {inject, test} from 'vitest';
 import {waitUntilIdle} from '../support/phoneNetwork';
 import {deviceFaultSteps, networkSteps, serverFaultSteps} from './faultSteps';
 import * as invariants from './finalInvariants';
-import {officeSteps} from './officeSteps';
+import {officeSteps, reviewSteps} from './officeSteps';
 import {stopFaults, syncEveryUser} from './recovery';
 import {assertPhoneBalances} from './stepInvariants';
-import {otherUserSteps, recordSteps} from './userSteps';
-import {createWorld} from './world';
+import {otherUserSteps, recordSteps, submitDay} from './userSteps';
+import {createSystem} from './system';
 
 const STEP_GROUPS = [
   {steps: recordSteps, weight: 30},
-  {steps: networkSteps, weight: 33},
+  {steps: networkSteps, weight: 27},
   {steps: deviceFaultSteps, weight: 15},
-  {steps: otherUserSteps, weight: 9},
-  {steps: officeSteps, weight: 9},
+  {steps: {submitDay, ...reviewSteps}, weight: 12},
+  {steps: otherUserSteps, weight: 6},
+  {steps: officeSteps, weight: 6},
   {steps: serverFaultSteps, weight: 4},
 ];
 const STEPS = Object.assign({}, ...STEP_GROUPS.map(group => group.steps));
@@ -37,41 +38,41 @@ const scenarioArbitrary = fc.array(fc.noShrink(stepArbitrary), {
   size: 'max',
 });
 
-async function runStep(world, [stepName, phoneIndex, choice]) {
-  await STEPS[stepName](world, world.phones[phoneIndex], choice);
+async function runStep(system, [stepName, phoneIndex, choice]) {
+  await STEPS[stepName](system, system.phones[phoneIndex], choice);
   await waitUntilIdle();
-  for (const phone of world.phones) {
+  for (const phone of system.phones) {
     if (!phone.isAlive()) {
       await phone.restartApp();
     }
-    assertPhoneBalances(world, phone);
+    assertPhoneBalances(system, phone);
   }
 }
 
-async function assertFinalState(world) {
-  invariants.assertEachRecordStoredOnce(world);
-  invariants.assertPhotosStored(world);
-  invariants.assertReceiptNumbersUnique(world);
-  await syncEveryUser(world, async (phone, user) => {
+async function assertFinalState(system) {
+  invariants.assertEachRecordStoredOnce(system);
+  invariants.assertPhotosStored(system);
+  invariants.assertReceiptNumbersUnique(system);
+  await syncEveryUser(system, async (phone, user) => {
     invariants.assertOutboxSettled(phone);
-    invariants.assertPhoneTotals(world, phone);
-    await invariants.assertCacheEqualsFreshPull(world, phone, user);
+    invariants.assertPhoneTotals(system, phone);
+    await invariants.assertCacheEqualsFreshPull(system, phone, user);
   });
-  for (const office of world.offices) {
-    await invariants.assertEveryDayApprovable(world, office);
+  for (const office of system.offices) {
+    await invariants.assertEveryDayApprovable(system, office);
   }
 }
 
 async function runScenario(steps) {
-  const world = await createWorld();
+  const system = await createSystem();
   try {
     for (const step of steps) {
-      await runStep(world, step);
+      await runStep(system, step);
     }
-    await stopFaults(world);
-    await assertFinalState(world);
+    await stopFaults(system);
+    await assertFinalState(system);
   } finally {
-    world.server.stopServer();
+    system.server.stopServer();
   }
 }
 

@@ -17,19 +17,19 @@ function updateVoidOutcomes(phone, ownVoids) {
 }
 
 /** A phone's balance counts, once each, the payments saved on it and those that its last pull covered. */
-export function assertPhoneBalances(world, phone) {
+export function assertPhoneBalances(system, phone) {
   if (!phone.isReady()) {
     return;
   }
   const {staffId, businessId} = phone.getWorkspace().credentials;
   const isOwn = saved => saved.phone === phone && saved.staffId === staffId;
-  const ownVoids = world.savedVoids.filter(isOwn);
+  const ownVoids = system.savedVoids.filter(isOwn);
   updateVoidOutcomes(phone, ownVoids);
 
-  const pulledEntries = world.pulledEntries.get(
+  const pulledEntries = system.pulledEntries.get(
     `${businessId} ${phone.select(state => state.cache.cursor)}`,
   );
-  const countedRecords = world.savedRecords.filter(record => {
+  const countedRecords = system.savedRecords.filter(record => {
     const pulledEntry = pulledEntries.find(({id}) => id === record.id);
     const isVoided =
       pulledEntry?.voidedAt ||

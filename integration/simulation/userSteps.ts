@@ -21,7 +21,7 @@ import {
   createUpiProof,
   submitExpectedCash,
 } from '../support/userActions';
-import {pickItem} from './world';
+import {pickItem} from './system';
 
 /** Runs a user's action if the screens are open. An `AppError` is a "not saved" message on screen. */
 function performAction(phone, action) {
@@ -39,12 +39,12 @@ function performAction(phone, action) {
 const describeAuthor = phone => ({phone, ...phone.getWorkspace().credentials});
 
 /** Opens the day if necessary. `saveRecord` returns the id of what it saved, if anything. */
-function saveMoneyRecord(world, phone, recordType, saveRecord) {
+function saveMoneyRecord(system, phone, recordType, saveRecord) {
   performAction(phone, () => {
     phone.dispatch(openDay(100_000));
     const id = saveRecord(phone.select(selectTodaySessionId));
     if (id && phone.isAlive()) {
-      world.savedRecords.push({
+      system.savedRecords.push({
         ...phone.select(selectMoneyRecord, recordType, id),
         ...describeAuthor(phone),
         recordType,
@@ -64,8 +64,8 @@ const listCustomers = phone =>
     .select(selectCustomers)
     .toSorted((first, second) => first.name.localeCompare(second.name));
 
-const createVisitStep = createOverrides => (world, phone, choice) =>
-  saveMoneyRecord(world, phone, 'entry', () => {
+const createVisitStep = createOverrides => (system, phone, choice) =>
+  saveMoneyRecord(system, phone, 'entry', () => {
     const loan = pickItem(listActiveLoans(phone), choice);
     return (
       loan && collectPayment(phone, loan.id, createOverrides(phone, choice)).id
@@ -73,8 +73,8 @@ const createVisitStep = createOverrides => (world, phone, choice) =>
   });
 
 const createCashStep =
-  (recordType, createThunk, values) => (world, phone, choice) =>
-    saveMoneyRecord(world, phone, recordType, daySessionId => {
+  (recordType, createThunk, values) => (system, phone, choice) =>
+    saveMoneyRecord(system, phone, recordType, daySessionId => {
       const id = randomUUID();
       phone.dispatch(
         createThunk(id, {...values, daySessionId, amount: 1 + choice}),
@@ -83,15 +83,15 @@ const createCashStep =
     });
 
 const createEditStep =
-  (entityType, listRecords, createPayload) => (world, _phone, choice) =>
-    performAction(world.ownerPhone, () => {
-      const record = pickItem(listRecords(world.ownerPhone), choice);
+  (entityType, listRecords, createPayload) => (system, _phone, choice) =>
+    performAction(system.ownerPhone, () => {
+      const record = pickItem(listRecords(system.ownerPhone), choice);
       if (record) {
-        world.ownerPhone.dispatch(
+        system.ownerPhone.dispatch(
           saveChange({
             entityType,
             entityId: record.id,
-            payload: createPayload(world, choice),
+            payload: createPayload(system, choice),
           }),
         );
       }
@@ -115,9 +115,9 @@ export const recordSteps = {
     kind: 'cash_out',
     reason: 'handover',
   }),
-  voidRecord: (world, phone, choice) =>
+  voidRecord: (system, phone, choice) =>
     performAction(phone, () => {
-      const visibleRecords = world.savedRecords.filter(({recordType, id}) => {
+      const visibleRecords = system.savedRecords.filter(({recordType, id}) => {
         const record = phone.select(selectMoneyRecord, recordType, id);
         return (
           record &&
@@ -132,7 +132,7 @@ export const recordSteps = {
           voidRecord(record.recordType, record.id, 'Wrong amount'),
         );
         if (phone.isAlive()) {
-          world.savedVoids.push({
+          system.savedVoids.push({
             id: record.id,
             ...describeAuthor(phone),
             sequence: phone.select(state => state.outbox.lastSequence),
@@ -142,15 +142,22 @@ export const recordSteps = {
     }),
 };
 
+/** An agent syncs first, because pending records block Submit. */
+export async function submitDay(_system, phone, choice) {
+  await phone.completeSync();
+  performAction(phone, () => {
+    const session = pickItem(phone.select(selectDaySessions), choice);
+    if (session) {
+      submitExpectedCash(phone, session.id);
+    }
+  });
+  if (choice % 3 > 0) {
+    await phone.completeSync();
+  }
+}
+
 export const otherUserSteps = {
-  submitDay: (_world, phone, choice) =>
-    performAction(phone, () => {
-      const session = pickItem(phone.select(selectDaySessions), choice);
-      if (session) {
-        submitExpectedCash(phone, session.id);
-      }
-    }),
-  async switchUser(_world, phone, choice) {
+  async switchUser(_system, phone, choice) {
     await phone.signOut();
     await phone.signIn(pickItem(phone.users, choice).phone);
   },
@@ -164,7 +171,7 @@ export const otherUserSteps = {
   editLoan: createEditStep(
     'loanAccount',
     listActiveLoans,
-    (_world, choice) => ({
+    (_system, choice) => ({
       operation: 'update',
       values: {instalmentAmount: 30_000 + choice},
     }),
@@ -172,8 +179,8 @@ export const otherUserSteps = {
   deleteLoan: createEditStep('loanAccount', listActiveLoans, () => ({
     operation: 'delete',
   })),
-  moveCustomer: createEditStep('customer', listCustomers, (world, choice) => ({
+  moveCustomer: createEditStep('customer', listCustomers, (system, choice) => ({
     operation: 'update',
-    values: {lineId: pickItem(world.lines, choice).id},
+    values: {lineId: pickItem(system.lines, choice).id},
   })),
 };

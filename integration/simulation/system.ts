@@ -25,7 +25,7 @@ async function addAgentLine(office, agent, lineNumber) {
  * Two businesses. The first has an agent with two phones, two agents who share a phone, and an
  * owner with a phone. Each agent is the default agent of one line.
  */
-export async function createWorld() {
+export async function createSystem() {
   const server = await startRestorableServer();
   const office = await createBusinessFixture(server);
   const otherOffice = await createBusinessFixture(server);
@@ -34,7 +34,7 @@ export async function createWorld() {
     await office.addStaff('agent'),
     await office.addStaff('agent'),
   ];
-  const world = {
+  const system = {
     server,
     office,
     offices: [office, otherOffice],
@@ -55,7 +55,7 @@ export async function createWorld() {
     pulledEntries: new Map(),
   };
   await addAgentLine(otherOffice, otherOffice.agent, 1);
-  world.backup = {...server.createBackup(), ownerVoidIds: []};
+  system.backup = {...server.createBackup(), ownerVoidIds: []};
 
   const usersByPhone = [
     [agents[0]],
@@ -66,21 +66,21 @@ export async function createWorld() {
   ];
   for (const users of usersByPhone) {
     const phone = await createTestPhone(server, {
-      onServerReply: (request, reply) => observePull(world, request, reply),
+      onServerReply: (request, reply) => observePull(system, request, reply),
     });
     phone.users = users.map(user => user.staff);
     await phone.signIn(phone.users[0].phone);
     await phone.completeSync();
-    world.phones.push(phone);
+    system.phones.push(phone);
   }
-  world.ownerPhone = world.phones[3];
-  return world;
+  system.ownerPhone = system.phones[3];
+  return system;
 }
 
 /** Maps a generated number onto a list, so that any number is valid in any state. */
 export const pickItem = (items, choice) => items[choice % items.length];
 
-export function advanceTime(world, durationMs) {
-  world.server.advanceTime(durationMs);
-  world.phones.forEach(phone => phone.getClock().advanceTime(durationMs));
+export function advanceTime(system, durationMs) {
+  system.server.advanceTime(durationMs);
+  system.phones.forEach(phone => phone.getClock().advanceTime(durationMs));
 }
