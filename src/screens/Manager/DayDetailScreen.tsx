@@ -22,7 +22,6 @@ import {useCloseDetail} from '../../features/review/queries';
 import {selectBusinessDate} from '../../features/sync/selectors';
 import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
 import {useSyncRefresh} from '../../features/sync/useSyncRefresh';
-import {useDateFormat} from '../../hooks/useDateFormat';
 import type {AppScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
 
@@ -31,7 +30,6 @@ export const DayDetailScreen: FC<AppScreenProps<'DayDetail'>> = ({
   route,
 }) => {
   const {t} = useTranslation();
-  const {formatDay} = useDateFormat();
   const {daySessionId, recordId} = route.params;
   const {staffId, date} = parseDaySessionId(daySessionId);
   const query = useCloseDetail(daySessionId);

@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {sizes} from '../../../theme';
 import {AmountText, Avatar, Column, ListRow, Text} from '../../ui';
 
 type Props = {
@@ -18,7 +19,7 @@ export const AgentHeading: FC<Props> = ({
 }) => (
   <View style={styles.heading}>
     <ListRow
-      leading={<Avatar name={name} />}
+      leading={<Avatar name={name} size={sizes.tile} />}
       title={name}
       subtitle={subtitle}
       trailing={
