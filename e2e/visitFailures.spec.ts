@@ -98,6 +98,20 @@ test('killed while the camera is open: the visit reopens with what was typed', a
   await expect(app.getField('UPI reference')).toHaveValue('700812345678');
 });
 
+test('a visit left open does not reopen the next day', async ({
+  business,
+  openApp,
+}) => {
+  const app = await startVisit(business, openApp);
+  await app.chooseOption('Partial');
+  await app.setOffline(true);
+  await app.page.clock.setSystemTime(Date.now() + 24 * 60 * 60 * 1000);
+
+  await app.page.reload();
+
+  await expect(app.getText('Day not opened')).toBeVisible();
+});
+
 test('GPS never answers: the entry saves at once, without a location', async ({
   business,
   openApp,

@@ -13,12 +13,11 @@ type VisitDraft = {
   customerId: string;
   loanAccountId: string;
   values: VisitValues;
+  /** The draft expires with this date, so that a morning's first payment is not put in yesterday's session. */
+  savedDate: string;
 };
 
-/** A draft expires with `savedDate`, so that the morning's first payment is not put in yesterday's day. */
-type StoredDraft = VisitDraft & {savedDate: string};
-
-function isDraftResumable(state: RootState, draft: StoredDraft): boolean {
+function isDraftResumable(state: RootState, draft: VisitDraft): boolean {
   const stop = selectRouteStop(state, draft.daySessionId, draft.customerId);
   return (
     draft.savedDate === selectBusinessDate(state) &&

@@ -1,8 +1,10 @@
 import {type FormikProps, useFormik} from 'formik';
 import {useEffect, useState} from 'react';
 import {shallowEqual} from 'react-redux';
+import {useAppSelector} from '../../store/hooks';
 import {createId} from '../../utils/createId';
 import type {RouteLoan, RouteStop} from '../route/routeStop';
+import {selectBusinessDate} from '../sync/selectors';
 import {useVisitDraft} from './useVisitDraft';
 import {
   createVisitSchema,
@@ -34,6 +36,7 @@ export const useVisitForm = (
     return isSameVisit ? stored : null;
   });
   const [entryId] = useState(() => restored?.entryId ?? createId());
+  const [savedDate] = useState(useAppSelector(selectBusinessDate));
   const [loanAccountId, chooseLoan] = useState(
     restored?.loanAccountId ?? stop.defaultLoan.account.id,
   );
@@ -52,8 +55,23 @@ export const useVisitForm = (
   // An untouched form is stored too, because "Add photo" opens the camera before any value changes.
   useEffect(
     () =>
-      draft.save({entryId, daySessionId, customerId, loanAccountId, values}),
-    [draft, entryId, daySessionId, customerId, loanAccountId, values],
+      draft.save({
+        entryId,
+        daySessionId,
+        customerId,
+        loanAccountId,
+        values,
+        savedDate,
+      }),
+    [
+      draft,
+      entryId,
+      daySessionId,
+      customerId,
+      loanAccountId,
+      values,
+      savedDate,
+    ],
   );
   // A saved or discarded visit unmounts. A killed app does not.
   useEffect(() => draft.clear, [draft]);

@@ -58,7 +58,7 @@ export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
               ...PIN_COLORS[stop === selectedStop ? 'selected' : status],
               id: customer.id,
               isRaised: stop === selectedStop,
-              label: String(routeNumbersById.get(customer.id)),
+              label: String(routeNumbersById.get(customer.id) ?? ''),
               title: `${customer.name}, ${t(`route.filter.${status}`)}`,
             }
           : [];

@@ -56,7 +56,7 @@ export const StopRow = memo<Props>(
           <Touchable onPress={() => onOpen(id)} style={styles.content}>
             {stop.status === 'pending' ? (
               <IconTile
-                text={String(routeNumber)}
+                text={String(routeNumber ?? '')}
                 tone={isNext ? 'accent' : 'neutral'}
               />
             ) : (
