@@ -11,7 +11,7 @@ import DateTimePicker, {
 } from 'react-native-ui-datepicker';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import {useServices} from '../../hooks/useServices';
-import {spacing} from '../../theme';
+import {sizes, spacing} from '../../theme';
 import {CalendarDay, CalendarMarksContext} from './CalendarDay';
 import {Column} from './Column';
 import {IconButton} from './IconButton';
@@ -25,8 +25,8 @@ type Props = DateLimits & {
   onDatePress: (date: string) => void;
 };
 
-/** Six weeks of 48 dp cells. */
-const GRID_HEIGHT = 300;
+/** Six weeks of 48 dp cells under the picker's 25 dp weekday row. */
+const GRID_HEIGHT = 6 * sizes.touchTarget + 25;
 
 // The picker works in the device's time zone, so its values are read in that zone too.
 const fromPickerDate = (value: DateType) => dayjs(value).format('YYYY-MM-DD');
