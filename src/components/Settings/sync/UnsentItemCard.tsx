@@ -33,7 +33,7 @@ export const UnsentItemCard = memo<UnsentRow>(row => {
         icon={isPhoto ? Camera : icon}
         tone={tone}
         title={title}
-        subtitle={name ? `${description} · ${time}` : time}
+        subtitle={name ? `${description}\n${time}` : time}
         trailing={
           amount && !isPhoto ? (
             <AmountText variant="label" paise={amount} />
