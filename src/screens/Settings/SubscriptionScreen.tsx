@@ -97,7 +97,7 @@ export const SubscriptionScreen: FC = () => {
             icon={Headset}
             tone="brand"
             title={t('subscription.support')}>
-            <Text selectable tone="secondary">
+            <Text selectable variant="caption" tone="secondary">
               {subscription.supportContact}
             </Text>
           </ListRow>

@@ -1,6 +1,7 @@
 import {ROLES} from '@dinavaravu/domain';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Lock from 'lucide-react-native/icons/lock';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
@@ -72,7 +73,7 @@ export const OwnerCard: FC = () => {
         onPress={() => navigation.navigate('Holidays')}
       />
       <ListRow
-        icon={BadgeCheck}
+        icon={status === 'lapsed' ? Lock : BadgeCheck}
         tone={status === 'lapsed' ? 'danger' : 'success'}
         title={t('subscription.title')}
         subtitle={subscriptionSummary}
