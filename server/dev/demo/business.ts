@@ -35,7 +35,7 @@ export type DemoStaff = Record<
   StaffContext
 >;
 
-function loadStaffContext(
+export function loadStaffContext(
   context: RequestContext,
   bearerToken: string,
 ): StaffContext {
