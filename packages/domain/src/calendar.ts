@@ -12,26 +12,51 @@ export function hasOpenWeekday(closedWeekdays: readonly number[]): boolean {
   return WEEKDAYS.some(weekday => !closedWeekdays.includes(weekday));
 }
 
-/** Returns a function that maps a day number to the first open day on or after it. */
-export function createOpenDayFinder(
-  calendar: BusinessCalendar,
-): (dayNumber: number) => number {
+// Every loan of a business shares one `holidayDates` array.
+const holidayDaysCache = new WeakMap<readonly string[], number[]>();
+
+function getHolidayDays(holidayDates: readonly string[]): number[] {
+  let holidayDays = holidayDaysCache.get(holidayDates);
+  if (!holidayDays) {
+    holidayDays = [...new Set(holidayDates)].map(toDayNumber);
+    holidayDaysCache.set(holidayDates, holidayDays);
+  }
+  return holidayDays;
+}
+
+/** Returns the day number of the `openDayCount`th open day after `dayNumber`. */
+type OpenDayAdder = (dayNumber: number, openDayCount: number) => number;
+
+export function createOpenDayAdder(calendar: BusinessCalendar): OpenDayAdder {
   const {closedWeekdays, holidayDates} = calendar;
-  if (!hasOpenWeekday(closedWeekdays)) {
+  const openWeekdayCount = WEEKDAYS.length - new Set(closedWeekdays).size;
+  if (openWeekdayCount === 0) {
     throw new RangeError(
       'closedWeekdays must leave at least one weekday open.',
     );
   }
-  const holidays = new Set(holidayDates.map(toDayNumber));
-  return dayNumber => {
-    let candidate = dayNumber;
-    while (
-      holidays.has(candidate) ||
-      closedWeekdays.includes(getDayNumberWeekday(candidate))
-    ) {
-      candidate += 1;
+  const holidayDays = getHolidayDays(holidayDates);
+  const isOpenWeekday = (day: number): boolean =>
+    !closedWeekdays.includes(getDayNumberWeekday(day));
+
+  return (dayNumber, openDayCount) => {
+    // Skips whole weeks, then makes up for the open days that their holidays took.
+    const weekCount = Math.floor((openDayCount - 1) / openWeekdayCount);
+    let day = dayNumber + weekCount * WEEKDAYS.length;
+    let remainingCount = openDayCount - weekCount * openWeekdayCount;
+    if (weekCount > 0) {
+      remainingCount += holidayDays.filter(
+        holiday =>
+          holiday > dayNumber && holiday <= day && isOpenWeekday(holiday),
+      ).length;
     }
-    return candidate;
+    while (remainingCount > 0) {
+      day += 1;
+      if (isOpenWeekday(day) && !holidayDays.includes(day)) {
+        remainingCount -= 1;
+      }
+    }
+    return day;
   };
 }
 
@@ -40,5 +65,5 @@ export function getNextOpenDate(
   date: string,
   calendar: BusinessCalendar,
 ): string {
-  return fromDayNumber(createOpenDayFinder(calendar)(toDayNumber(date) + 1));
+  return fromDayNumber(createOpenDayAdder(calendar)(toDayNumber(date), 1));
 }

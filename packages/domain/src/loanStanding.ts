@@ -4,9 +4,8 @@ import {
   calculateTargetAmount,
   findNextDueDate,
 } from './arrears';
-import type {BusinessCalendar} from './calendar';
 import {calculateDueAmount, calculateLoanBalance} from './loans';
-import {buildLoanSchedule, type LoanTerms} from './schedule';
+import {buildScheduleSlice, type ScheduledLoan} from './schedule';
 
 export type LoanStanding = Arrears & {
   /** The amount of a full payment, whether or not a due falls on the date. */
@@ -18,8 +17,7 @@ export type LoanStanding = Arrears & {
 
 /** `paidOnDate` is the part of `loan.paidAmount` that was collected on `date`. */
 export function calculateLoanStanding(
-  loan: LoanTerms &
-    Pick<BusinessCalendar, 'closedWeekdays'> & {paidAmount: number},
+  loan: ScheduledLoan & {paidAmount: number},
   {
     date,
     holidayDates,
@@ -27,18 +25,24 @@ export function calculateLoanStanding(
   }: {date: string; holidayDates: readonly string[]; paidOnDate: number},
 ): LoanStanding {
   const {paidAmount, instalmentAmount} = loan;
-  const schedule = buildLoanSchedule(loan, holidayDates);
+  const paidBeforeDate = paidAmount - paidOnDate;
+  const {dues, settledAmount} = buildScheduleSlice(loan, holidayDates, {
+    minPaidAmount: paidBeforeDate,
+    maxPaidAmount: paidAmount,
+    lastDate: date,
+  });
+  const credit = paidAmount - settledAmount;
+  const {overdueAmount, daysPastDue} = calculateArrears(dues, credit, date);
+  const {outstanding} = calculateLoanBalance(loan);
   return {
-    ...calculateArrears(schedule, paidAmount, date),
-    dueAmount: calculateDueAmount({
-      instalmentAmount,
-      ...calculateLoanBalance(loan),
-    }),
+    overdueAmount,
+    daysPastDue,
+    dueAmount: calculateDueAmount({instalmentAmount, outstanding}),
     targetAmount: calculateTargetAmount(
-      schedule,
-      paidAmount - paidOnDate,
+      dues,
+      paidBeforeDate - settledAmount,
       date,
     ),
-    nextDueDate: findNextDueDate(schedule, paidAmount, date),
+    nextDueDate: findNextDueDate(dues, credit, date),
   };
 }

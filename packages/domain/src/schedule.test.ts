@@ -3,6 +3,12 @@ import {WEEKDAYS} from './calendar';
 import {addDays} from './dates';
 import {SCHEDULE_TYPES} from './enums';
 import {sumAmounts} from './money';
+import {
+  calculateArrears,
+  calculateTargetAmount,
+  findNextDueDate,
+} from './arrears';
+import {calculateLoanStanding} from './loanStanding';
 import {buildSchedule} from './schedule';
 
 fc.configureGlobal({seed: 1, numRuns: 300});
@@ -120,5 +126,41 @@ describe('in every schedule', () => {
         dueDates.filter(date => date > startDate).sort(),
       );
     });
+  });
+
+  test('a standing, which reads a slice, agrees with the whole schedule', () => {
+    const positionArbitrary = fc.record({
+      ageDays: fc.integer({min: -5, max: 400}),
+      paidBeforePercent: fc.nat(105),
+      paidOnDatePercent: fc.nat(20),
+    });
+    fc.assert(
+      fc.property(
+        termsArbitrary,
+        calendarArbitrary,
+        positionArbitrary,
+        (terms, calendar, position) => {
+          const getShare = percent =>
+            Math.floor((terms.totalPayable * percent) / 100);
+          const date = addDays(terms.startDate, position.ageDays);
+          const paidBeforeDate = getShare(position.paidBeforePercent);
+          const paidOnDate = getShare(position.paidOnDatePercent);
+          const paidAmount = paidBeforeDate + paidOnDate;
+          const schedule = buildSchedule(terms, calendar);
+
+          expect(
+            calculateLoanStanding(
+              {...terms, ...calendar, paidAmount},
+              {...calendar, date, paidOnDate},
+            ),
+          ).toMatchObject({
+            ...calculateArrears(schedule, paidAmount, date),
+            targetAmount: calculateTargetAmount(schedule, paidBeforeDate, date),
+            nextDueDate: findNextDueDate(schedule, paidAmount, date),
+          });
+        },
+      ),
+      {numRuns: 2000},
+    );
   });
 });

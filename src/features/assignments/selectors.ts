@@ -1,6 +1,5 @@
 import {
-  buildLoanSchedule,
-  calculateTargetAmount,
+  calculateLoanStanding,
   isLoanOnRoute,
   ROLES,
   sumAmounts,
@@ -64,11 +63,11 @@ function listDateEntries(
 // Memoized, so that a pull rebuilds the schedules of the changed loans only.
 const calculateLoanTarget = weakMapMemoize(
   (loan: LoanAccount, holidayDates: string[], date: string) =>
-    calculateTargetAmount(
-      buildLoanSchedule(loan, holidayDates),
-      loan.paidAmount - sumAmounts(listDateEntries(loan, date)),
+    calculateLoanStanding(loan, {
       date,
-    ),
+      holidayDates,
+      paidOnDate: sumAmounts(listDateEntries(loan, date)),
+    }).targetAmount,
 );
 
 /** What each line has to collect on `date`, and how many of its customers have an entry already. */

@@ -1,7 +1,6 @@
 import {
-  buildLoanSchedule,
   calculateLoanBalance,
-  calculateTargetAmount,
+  calculateLoanStanding,
   getCustomerVisitStatus,
   getLoanVisitStatus,
   groupBy,
@@ -43,11 +42,11 @@ function findLoanVisit(
     lineId: loan.lineId,
     customerId: loan.customerId,
     status: getLoanVisitStatus(dateEntries),
-    targetAmount: calculateTargetAmount(
-      buildLoanSchedule(loan, context.business.holidayDates),
-      loan.paidAmount - sumAmounts(dateEntries),
+    targetAmount: calculateLoanStanding(loan, {
       date,
-    ),
+      holidayDates: context.business.holidayDates,
+      paidOnDate: sumAmounts(dateEntries),
+    }).targetAmount,
   };
 }
 

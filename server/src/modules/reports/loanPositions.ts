@@ -1,6 +1,6 @@
 import {
   addDays,
-  buildLoanSchedule,
+  buildScheduleSlice,
   calculateArrears,
   calculateLoanBalance,
   getBusinessDate,
@@ -46,7 +46,14 @@ function replayLoan(
   const payments = listPaymentsSince(context, loan.id, from);
   const adjustments = listLoanAdjustments(context, loan.id);
   const reductions = [...payments, ...adjustments];
-  const schedule = buildLoanSchedule(loan, context.business.holidayDates);
+  const initialPaidAmount = loan.paidAmount - sumAmounts(reductions);
+  const paidAmount =
+    loan.paidAmount - sumAmounts(reductions.filter(({date}) => date > to));
+  const {dues, settledAmount} = buildScheduleSlice(
+    loan,
+    context.business.holidayDates,
+    {minPaidAmount: initialPaidAmount, maxPaidAmount: paidAmount, lastDate: to},
+  );
   const deletedDate =
     loan.deletedAt && getBusinessDate(Date.parse(loan.deletedAt));
   const isDeletedBy = (date: string): boolean =>
@@ -61,8 +68,8 @@ function replayLoan(
     ...adjustments.map(({date, amount}) => ({date: addDays(date, -1), amount})),
   ].sort((first, second) => first.date.localeCompare(second.date));
   const targets = listTargetAmounts(
-    schedule,
-    loan.paidAmount - sumAmounts(reductions),
+    dues,
+    initialPaidAmount - settledAmount,
     targetReductions,
   )
     .filter(
@@ -73,15 +80,16 @@ function replayLoan(
   if (isDeletedBy(to)) {
     return {targets, balance: null};
   }
-  const paidAmount =
-    loan.paidAmount - sumAmounts(reductions.filter(({date}) => date > to));
   const {outstanding} = calculateLoanBalance({
     totalPayable: loan.totalPayable,
     paidAmount,
   });
   return {
     targets,
-    balance: {outstanding, ...calculateArrears(schedule, paidAmount, to)},
+    balance: {
+      outstanding,
+      ...calculateArrears(dues, paidAmount - settledAmount, to),
+    },
   };
 }
 
