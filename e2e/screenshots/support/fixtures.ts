@@ -1,14 +1,16 @@
 import path from 'node:path';
 import {expect, test as base} from '../../support/fixtures';
 import {findLayoutDefects} from './findLayoutDefects';
+import {LARGE_TEXT_CSS} from './largeText';
 import {OUTPUT_DIRECTORY} from './writeContactSheets';
 
 export {expect};
 
-// The default viewport is last, so a scenario continues in it.
-const VIEWPORTS = [
-  {width: 320, height: 640},
-  {width: 360, height: 780},
+// The default display is last, so a scenario continues in it.
+const DISPLAYS = [
+  {displayName: '320', width: 320, height: 640},
+  {displayName: 'large-text', width: 360, height: 780, css: LARGE_TEXT_CSS},
+  {displayName: '360', width: 360, height: 780},
 ];
 const LAYOUT_FRAME_COUNT = 6;
 
@@ -25,18 +27,20 @@ async function waitForLayout(page) {
   }
 }
 
-/** Checks the current screen at both sizes and saves it as `<scenario file>/<language>-<width>/<name>.png`. */
+/** Checks the current screen on each display and saves it as `<scenario file>/<language>-<display>/<name>.png`. */
 export async function captureScreen({page}, name) {
   const {file, project} = test.info();
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
+  for (const {displayName, width, height, css} of DISPLAYS) {
+    await page.setViewportSize({width, height});
+    const styleTag = css && (await page.addStyleTag({content: css}));
     await waitForLayout(page);
     const imagePath = path.join(
       path.basename(file, '.screens.ts'),
-      `${project.name}-${viewport.width}`,
+      `${project.name}-${displayName}`,
       `${name}.png`,
     );
     await page.screenshot({path: path.join(OUTPUT_DIRECTORY, imagePath)});
     expect.soft(await page.evaluate(findLayoutDefects), imagePath).toEqual([]);
+    await styleTag?.evaluate(element => element.remove());
   }
 }
