@@ -7,7 +7,7 @@ export type SheetRow = {rowNumber: number; cells: string[]};
 /** Holds no empty row. The one sheet of a CSV file has no `name`. */
 export type Sheet = {name: string | null; rows: SheetRow[]};
 
-export const MAX_UNPACKED_BYTES = 20 * 1024 * 1024;
+export const MAX_UNPACKED_BYTES = 15 * 1024 * 1024;
 /** The last row that may hold a value, however many rows above it are empty. */
 export const MAX_ROW_NUMBER = 100_000;
 /** Counts the empty cells between values too, because each of them takes memory. */
