@@ -44,12 +44,12 @@ type RouteOptions = {
   path: string;
   summary: string;
   /**
-   * Marks a management command: refused while the subscription is lapsed, deduplicated by
+   * Marks a management command: refused while the business is read-only, deduplicated by
    * `Idempotency-Key` and run in one transaction. Its handler must be synchronous.
    */
   isCommand?: boolean;
-  /** Leaves the subscription check of a command to its handler. */
-  isAllowedWhileLapsed?: boolean;
+  /** Skips `assertWritable`, which the handler may call itself. */
+  isAllowedWhileReadOnly?: boolean;
   /** Marks a field record: run in one transaction and, if refused, written to the audit log as this. */
   refusalAudit?: Pick<AuditLogRow, 'entityType' | 'action'>;
   /** Makes the request multipart, with one `file` beside the fields of `body`. */

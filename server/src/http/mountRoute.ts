@@ -10,7 +10,7 @@ import type {AppContext, RequestContext} from '../context';
 import {runInTransaction} from '../db/transaction';
 import {ApiError} from '../errors';
 import {auditRefusal} from '../modules/audit/service';
-import {assertNotLapsed} from '../modules/subscription/service';
+import {assertWritable} from '../modules/subscription/service';
 import {authorizeRequest, isStaffContext} from './authorizeRequest';
 import type {FileResponse, Route, UploadedFile} from './defineRoute';
 import {runCommand} from './runCommand';
@@ -71,8 +71,8 @@ function runRoute(
     const requestKey = key && `${request.method} ${request.path} ${key}`;
     // The key is checked first: a command that ran before a lapse is not reported as refused.
     return runCommand(context, requestKey, () => {
-      if (!route.isAllowedWhileLapsed) {
-        assertNotLapsed(context);
+      if (!route.isAllowedWhileReadOnly) {
+        assertWritable(context);
       }
       return callHandler();
     });

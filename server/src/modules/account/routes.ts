@@ -15,7 +15,7 @@ const businessDeletion = {
   path: '/business-deletion',
   access: 'owner',
   isCommand: true,
-  isAllowedWhileLapsed: true,
+  isAllowedWhileReadOnly: true,
   response: businessSchema,
 } as const;
 

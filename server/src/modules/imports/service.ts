@@ -5,7 +5,7 @@ import type {UploadedFile} from '../../http/defineRoute';
 import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
 import {runExclusively} from '../../spreadsheets/runExclusively';
 import {recordAuditEvent} from '../audit/service';
-import {assertNotLapsed} from '../subscription/service';
+import {assertWritable} from '../subscription/service';
 import {
   type DraftSource,
   getDraftSource,
@@ -59,7 +59,7 @@ export function previewImport(
   context: StaffContext,
   {fileName, content}: UploadedFile,
 ): Promise<ImportPreview> {
-  assertNotLapsed(context);
+  assertWritable(context);
   return runExclusively(async () => {
     const sheets = await readSpreadsheet(content);
     return createPreview(context, {fileName, sheets, mapping: {columns: []}});
@@ -72,7 +72,7 @@ export function rematchColumns(
   id: string,
   changes: ImportMapping,
 ): Promise<ImportPreview> {
-  assertNotLapsed(context);
+  assertWritable(context);
   const source = getDraftSource(context, id);
   const unchangedColumns = source.mapping.columns.filter(
     column => !changes.columns.some(change => change.key === column.key),

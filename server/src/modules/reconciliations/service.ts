@@ -8,7 +8,7 @@ import type {UploadedFile} from '../../http/defineRoute';
 import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
 import {runExclusively} from '../../spreadsheets/runExclusively';
 import {annotateEntry} from '../entries/proofFlags';
-import {assertNotLapsed} from '../subscription/service';
+import {assertWritable} from '../subscription/service';
 import {matchEntries, type MatchItem} from './matchEntries';
 import {insertItem, listUpiEntries} from './queries';
 import {readStatement, type Statement} from './readStatement';
@@ -83,7 +83,7 @@ export async function reconcileStatement(
   context: StaffContext,
   {fileName, content}: UploadedFile,
 ): Promise<Reconciliation> {
-  assertNotLapsed(context);
+  assertWritable(context);
   const sheets = await runExclusively(() => readSpreadsheet(content));
   const statement = readStatement(sheets);
   await setImmediate();

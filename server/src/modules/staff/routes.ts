@@ -2,7 +2,7 @@ import {isDeepStrictEqual} from 'node:util';
 import {staffRepository} from '../../db/repositories';
 import {defineRoute} from '../../http/defineRoute';
 import {idParamsSchema} from '../../http/fields';
-import {assertNotLapsed} from '../subscription/service';
+import {assertWritable} from '../subscription/service';
 import {assertInScope} from '../sync/scope';
 import {staffInputSchema, staffPatchSchema, staffSchema} from './schemas';
 import {patchStaff, putStaff} from './service';
@@ -41,11 +41,11 @@ export const staffRoutes = [
       'Edit, deactivate or reactivate a staff member. Deactivation also works while lapsed.',
     access: 'owner',
     isCommand: true,
-    isAllowedWhileLapsed: true,
+    isAllowedWhileReadOnly: true,
     body: staffPatchSchema,
     handleRequest({context, params, body}) {
       if (!isDeepStrictEqual(body, {active: false})) {
-        assertNotLapsed(context);
+        assertWritable(context);
       }
       return patchStaff(context, params.id, body);
     },

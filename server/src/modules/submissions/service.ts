@@ -11,7 +11,7 @@ import {ApiError, assertNoViolations} from '../../errors';
 import {recordAuditEvent} from '../audit/service';
 import {calculateCloseTotals, loadDayClose} from '../daySessions/dayClose';
 import {assertActive, assertManager} from '../staff/permissions';
-import {assertNotLapsed} from '../subscription/service';
+import {assertWritable} from '../subscription/service';
 import {type SubmissionInput, submissionInputSchema} from './schemas';
 
 /**
@@ -35,7 +35,7 @@ export function putSubmission(
     return storedSubmission;
   }
   if (isForAbsentAgent) {
-    assertNotLapsed(context);
+    assertWritable(context);
   }
   if (isForAbsentAgent && session.status !== 'open') {
     throw new ApiError(

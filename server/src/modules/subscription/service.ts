@@ -10,8 +10,8 @@ import {recordAuditEvent} from '../audit/service';
 import {updateBusiness} from '../businesses/service';
 import type {Subscription} from './schemas';
 
-/** A business that awaits its purge is read-only in the same way as a lapsed one. */
-export function assertNotLapsed({business, today}: StaffContext): void {
+/** A business is read-only while it awaits its purge or its subscription is lapsed. */
+export function assertWritable({business, today}: StaffContext): void {
   if (business.deletionRequestedAt) {
     throw new ApiError(
       'deletion_pending',

@@ -8,7 +8,7 @@ import {ApiError} from '../../errors';
 import {recordAuditEvent} from '../audit/service';
 import {recomputeLoanBalance} from '../loanAccounts/balance';
 import {assertActive, assertOwner} from '../staff/permissions';
-import {assertNotLapsed} from '../subscription/service';
+import {assertWritable} from '../subscription/service';
 import {createReplayToken, isValidReplayToken} from './replayToken';
 import {voidContentSchema, type VoidInput} from './schemas';
 
@@ -19,7 +19,7 @@ function assertVoidable(context: StaffContext, session: DaySessionRow): void {
   const {staff} = context;
   if (session.status === 'approved' && staff.role === 'owner') {
     assertActive(staff);
-    assertNotLapsed(context);
+    assertWritable(context);
   } else if (session.status !== 'open' || session.agentId !== staff.id) {
     throw new ApiError(
       'day_not_open',
