@@ -16,11 +16,11 @@ test('a collection appears on the open Dashboard by itself', async ({
 }) => {
   await business.openDay();
   const app = await openApp(business.head.staff.phone);
-  await expect(app.getText('0 of 1 visits')).toBeVisible();
+  await expect(app.getText('0 of 1 visited')).toBeVisible();
 
   await business.addEntry({lat: null, lng: null});
 
-  await expect(app.getText('1 of 1 visits')).toBeVisible();
+  await expect(app.getText('1 of 1 visited')).toBeVisible();
   await expect(getFigure(app, 'Cash')).toContainText('₹500.00');
   await expect(app.getText('1 no location')).toBeVisible();
 });
@@ -33,7 +33,7 @@ test('the Dashboard does not poll from another tab', async ({
   const {page} = app;
   await page.clock.install();
   await page.reload();
-  await expect(app.getText('0 of 1 visits')).toBeVisible();
+  await expect(app.getText('0 of 1 visited')).toBeVisible();
   await app.openTab('Customers');
   await expect(app.getText('Meena Stores')).toBeVisible();
   const paths = [];
@@ -50,7 +50,7 @@ test('a failed poll keeps the figures and gives their age', async ({
   openApp,
 }) => {
   const app = await openApp(business.head.staff.phone);
-  await expect(app.getText('0 of 1 visits')).toBeVisible();
+  await expect(app.getText('0 of 1 visited')).toBeVisible();
   await app.openTab('Customers');
 
   await app.setOffline(true);
@@ -59,7 +59,7 @@ test('a failed poll keeps the figures and gives their age', async ({
   await expect(
     app.getText('Could not refresh. Last updated just now.'),
   ).toBeVisible();
-  await expect(app.getText('0 of 1 visits')).toBeVisible();
+  await expect(app.getText('0 of 1 visited')).toBeVisible();
 });
 
 test("an agent's pin on the map opens their day", async ({
@@ -89,7 +89,7 @@ test('a checked entry leaves the Dashboard', async ({business, openApp}) => {
 
   await expect(app.getText('Nothing to check')).toBeVisible();
   await app.pressButton('Back');
-  await expect(app.getText('1 of 1 visits')).toBeVisible();
+  await expect(app.getText('1 of 1 visited')).toBeVisible();
   await expect(app.getText('1 entry needs a look')).toBeHidden();
 });
 
@@ -136,7 +136,7 @@ test('an owner runs a one-person business from the first steps to a self-approve
     .expect(200);
   const app = await openApp(OWNER_PHONE);
 
-  await app.pressButton('I collect myself');
+  await app.pressButton('I will collect');
   await pressCard(app, 'Pick agent');
   await app.page.getByRole('radio', {name: 'Vetri'}).click();
   await app.pressButton('Publish 1 change');
@@ -147,7 +147,7 @@ test('an owner runs a one-person business from the first steps to a self-approve
   await app.pressButton('Open with ₹0.00');
   await openVisit(app);
   await app.pressButton('Save ₹100.00 cash');
-  await app.pressButton('Close the day');
+  await app.pressButton('Close day');
   await submitClose(app, '100');
   await app.openTab('Dashboard');
   await openClose(app, 'Vetri');

@@ -70,7 +70,7 @@ test('an owner invites a head and tells them on WhatsApp', async ({
   await app.chooseOption(/^Collection head/);
 
   await app.pressButton('Add to staff');
-  await app.pressButton('Send on WhatsApp');
+  await app.pressButton('Send by WhatsApp');
 
   await expect(app.getText('4 active')).toBeVisible();
   expect((await app.readDevice()).sharedItems).toEqual([

@@ -45,7 +45,7 @@ test('a finished route leads to the day close', async ({business, openApp}) => {
   await business.addEntry();
   const app = await openApp(business.agent.staff.phone);
 
-  await app.pressButton('Close the day');
+  await app.pressButton('Close day');
 
   await expect(app.getField('Counted cash')).toBeVisible();
 });

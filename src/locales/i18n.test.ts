@@ -2,6 +2,9 @@ import en from './en';
 import {createI18n} from './i18n';
 import ta from './ta';
 
+const ALLOWED_LATIN_WORDS =
+  'CSV Dinavaravu Language MB OTP PDF SMS UPI UTF UTR xls xlsx'.split(' ');
+
 const listEntries = (section, prefix = '') =>
   Object.entries(section).flatMap(([key, value]) =>
     typeof value === 'string'
@@ -35,6 +38,20 @@ test('Tamil and English have the same keys', () => {
 
 test('Tamil and English have the same placeholders', () => {
   expect(listPlaceholders(ta)).toEqual(listPlaceholders(en));
+});
+
+test('Tamil text has no Latin word outside the allowlist', () => {
+  const latinWords = listEntries(ta).flatMap(
+    ([, text]) => text.replace(/{{\w+}}/g, '').match(/[a-z]+/gi) ?? [],
+  );
+
+  expect(
+    latinWords.filter(word => !ALLOWED_LATIN_WORDS.includes(word)),
+  ).toEqual([]);
+});
+
+test.each(['சேகரிப்பு', 'நிலுவை', 'கந்துவட்டி'])('no Tamil text uses %s', word => {
+  expect(listEntries(ta).filter(([, text]) => text.includes(word))).toEqual([]);
 });
 
 test.each(['en', 'ta'])(
