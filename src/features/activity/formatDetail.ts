@@ -2,6 +2,7 @@ import {formatCount, formatPaise, WEEKDAYS} from '@dinavaravu/domain';
 import type {TFunction} from 'i18next';
 import type {Schemas} from '../../api/types';
 import type {DateFormat} from '../../hooks/useDateFormat';
+import {translateReason} from '../../locales/translateReason';
 import {formatPhone} from '../../utils/phone';
 
 type Detail = Schemas['ActivityDetail'];
@@ -67,6 +68,8 @@ export function formatDetailValue(
       return t('activity.value.changed');
     case 'phone':
       return formatPhone(text);
+    case 'reason':
+      return translateReason(t, text);
     case 'role':
     case 'scheduleType':
       return translateCode(`domain.${field}`);

@@ -22,6 +22,7 @@ import {selectSyncState} from '../../features/records/moneyRecordSelectors';
 import {selectNextStop} from '../../features/route/routeSelectors';
 import {selectIsDayEditable} from '../../features/visit/selectors';
 import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {translateReason} from '../../locales/translateReason';
 import type {AppScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
 
@@ -110,7 +111,9 @@ export const ReceiptScreen: FC<AppScreenProps<'Receipt'>> = ({route}) => {
       {!isValid && (
         <Banner
           tone="danger"
-          message={t('receipt.voidedMessage', {reason: voidReason})}
+          message={t('receipt.voidedMessage', {
+            reason: translateReason(t, voidReason),
+          })}
         />
       )}
       <ReceiptCard receipt={receipt} isNew={isNew} />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {selectSyncState} from '../../../features/records/moneyRecordSelectors';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {translateReason} from '../../../locales/translateReason';
 import {useAppSelector} from '../../../store/hooks';
 import {DAY_STATUS_STYLES} from '../../common/recordStyles';
 import {StatusBanners} from '../../common/StatusBanners';
@@ -45,7 +46,7 @@ export const DayBanners: FC<Props> = ({session}) => {
           tone="danger"
           icon={DAY_STATUS_STYLES.rejected.icon}
           title={t('day.rejectedTitle')}
-          message={session.rejectReason}
+          message={translateReason(t, session.rejectReason)}
         />
       ) : null}
       {session.status === 'submitted' && <SubmittedBanner session={session} />}

@@ -6,6 +6,7 @@ import {selectSyncState} from '../../../features/records/moneyRecordSelectors';
 import {useReadOnlyReason} from '../../../features/sync/useReadOnlyReason';
 import {selectIsDayEditable} from '../../../features/visit/selectors';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {translateReason} from '../../../locales/translateReason';
 import {useAppSelector} from '../../../store/hooks';
 import {PhotoThumbnail} from '../../common/PhotoThumbnail';
 import {AmountText, Banner, BottomSheet, Button, SummaryLine} from '../../ui';
@@ -65,7 +66,7 @@ export const RecordSheet: FC<Props> = ({view, voidedActions, onClose}) => {
           tone="warning"
           icon={Ban}
           title={t('domain.voided')}
-          message={record.voidReason}
+          message={translateReason(t, record.voidReason)}
         />
       ) : null}
       <SummaryLine

@@ -12,6 +12,7 @@ import {
   selectLastSyncedAtMs,
 } from '../../../features/sync/selectors';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {translateReason} from '../../../locales/translateReason';
 import {useAppSelector} from '../../../store/hooks';
 import {DAY_STATUS_STYLES} from '../../common/recordStyles';
 import {Banner} from '../../ui';
@@ -50,7 +51,7 @@ export const TodayBanners: FC<Props> = ({
           tone="danger"
           icon={icon}
           title={t('today.rejectedTitle')}
-          message={day?.session.rejectReason ?? ''}
+          message={translateReason(t, day?.session.rejectReason)}
         />
       )}
       {status === 'submitted' && (
@@ -75,7 +76,10 @@ export const TodayBanners: FC<Props> = ({
             rejectReason ? 'today.earlierRejected' : 'today.earlierUnclosed',
             {date: formatDay(date)},
           )}
-          message={rejectReason ?? t('today.earlierUnclosedMessage')}
+          message={
+            translateReason(t, rejectReason) ||
+            t('today.earlierUnclosedMessage')
+          }
           action={{
             label: t(
               rejectReason

@@ -7,8 +7,10 @@ import {selectSyncState} from '../../../features/records/moneyRecordSelectors';
 import {selectBusinessDate} from '../../../features/sync/selectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {translateReason} from '../../../locales/translateReason';
 import {useAppSelector} from '../../../store/hooks';
 import {sizes} from '../../../theme';
+import {joinLabels} from '../../../utils/joinLabels';
 import {PhotoThumbnail} from '../../common/PhotoThumbnail';
 import {
   describeEntry,
@@ -33,7 +35,7 @@ export const HistoryRow = memo<{item: HistoryItem}>(({item}) => {
   const dateText =
     date.slice(0, 4) === today.slice(0, 4) ? formatDay(date) : formatDate(date);
   const detail = isVoided
-    ? [t('domain.voided'), item.voidReason].filter(Boolean).join(' · ')
+    ? joinLabels(t('domain.voided'), translateReason(t, item.voidReason))
     : item.note;
 
   return (

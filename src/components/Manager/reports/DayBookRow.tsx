@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {translateReason} from '../../../locales/translateReason';
 import {joinLabels} from '../../../utils/joinLabels';
 import {CASH_MOVEMENT_STYLES, EXPENSE_ICONS} from '../../Agent/day/dayRecords';
 import {
@@ -56,7 +57,7 @@ export const DayBookRow = memo<{record: DayBookRecord}>(({record}) => {
   const isOutflow = record.type === 'expense' || record.kind === 'cash_out';
   const warning = joinLabels(
     isVoided && t('domain.voided'),
-    record.voidReason,
+    translateReason(t, record.voidReason),
     record.isFailed && t('domain.syncState.failed'),
   );
 

@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {translateReason} from '../../../locales/translateReason';
 import {joinLabels} from '../../../utils/joinLabels';
 import {
   type IconStyle,
@@ -61,7 +62,10 @@ export const StatementRow = memo<Props>(({row}) => {
       }>
       {reason ? (
         <Text variant="caption" tone={isVoided ? 'error' : 'secondary'}>
-          {joinLabels(isVoided && t('domain.voided'), reason)}
+          {joinLabels(
+            isVoided && t('domain.voided'),
+            translateReason(t, reason),
+          )}
         </Text>
       ) : null}
     </ListRow>

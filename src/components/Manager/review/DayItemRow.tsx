@@ -4,6 +4,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DayItem} from '../../../features/review/dayRows';
+import {translateReason} from '../../../locales/translateReason';
 import {DAY_STATUS_STYLES} from '../../common/recordStyles';
 import {AmountText, ListRow, Text} from '../../ui';
 import {RecordRow} from './RecordRow';
@@ -37,7 +38,7 @@ export const DayItemRow: FC<Props> = ({item, onOpenRecord}) => {
           subtitle={t('review.countedThen', {
             amount: formatPaise(countedCash),
           })}>
-          <Text>{`“${rejectReason}”`}</Text>
+          <Text>{`“${translateReason(t, rejectReason)}”`}</Text>
         </ListRow>
       );
     }
@@ -48,7 +49,11 @@ export const DayItemRow: FC<Props> = ({item, onOpenRecord}) => {
           icon={CloudAlert}
           tone="danger"
           title={t(`review.failedItem.${entityType}`)}
-          subtitle={description}
+          subtitle={
+            entityType === 'void'
+              ? translateReason(t, description)
+              : description
+          }
           trailing={amount > 0 && <AmountText paise={amount} />}>
           <Text variant="caption" tone="secondary">
             {t('review.failedItemHint')}

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DayRecord} from '../../../features/review/dayRecords';
+import {translateReason} from '../../../locales/translateReason';
 import {Badge} from '../../ui';
 
 /** What happened to a record after it was saved. */
@@ -17,12 +18,16 @@ export const RecordNotes: FC<{record: DayRecord}> = ({record}) => {
         />
       )}
       {voidReason ? (
-        <Badge label={`${t('domain.voided')} · ${voidReason}`} />
+        <Badge
+          label={`${t('domain.voided')} · ${translateReason(t, voidReason)}`}
+        />
       ) : null}
       {refusedVoidReason ? (
         <Badge
           tone="danger"
-          label={t('review.refusedVoid', {reason: refusedVoidReason})}
+          label={t('review.refusedVoid', {
+            reason: translateReason(t, refusedVoidReason),
+          })}
         />
       ) : null}
       {upiMatchStatus && (
