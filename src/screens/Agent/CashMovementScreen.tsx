@@ -2,11 +2,9 @@ import {CASH_MOVEMENT_REASONS_BY_KIND, formatPaise} from '@dinavaravu/domain';
 import {FormikProvider, useFormik} from 'formik';
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  CASH_MOVEMENT_REASON_ICONS,
-  CASH_MOVEMENT_STYLES,
-} from '../../components/Agent/day/dayRecords';
+import {CASH_MOVEMENT_REASON_ICONS} from '../../components/Agent/day/dayRecords';
 import {RecordFormLayout} from '../../components/Agent/day/RecordFormLayout';
+import {CASH_MOVEMENT_STYLES} from '../../components/common/recordStyles';
 import {
   Banner,
   DiscardDialog,

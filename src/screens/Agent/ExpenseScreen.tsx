@@ -3,9 +3,9 @@ import {FormikProvider, useFormik} from 'formik';
 import {type FC, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
-import {EXPENSE_ICONS} from '../../components/Agent/day/dayRecords';
 import {RecordFormLayout} from '../../components/Agent/day/RecordFormLayout';
 import {PhotoField} from '../../components/common/PhotoField';
+import {EXPENSE_ICONS} from '../../components/common/recordStyles';
 import {
   DiscardDialog,
   FormAmountField,

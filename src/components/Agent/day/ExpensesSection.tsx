@@ -5,6 +5,7 @@ import type {Day} from '../../../features/daySessions/selectors';
 import {selectIsDayEditable} from '../../../features/visit/selectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAppSelector} from '../../../store/hooks';
+import {CASH_MOVEMENT_STYLES, EXPENSE_ICONS} from '../../common/recordStyles';
 import {
   Button,
   FigureRow,
@@ -18,8 +19,6 @@ import {
   buildCashMovementView,
   buildExpenseView,
   CASH_MOVEMENT_REASON_ICONS,
-  CASH_MOVEMENT_STYLES,
-  EXPENSE_ICONS,
   type RecordView,
 } from './dayRecords';
 import {RecordRow} from './RecordRow';

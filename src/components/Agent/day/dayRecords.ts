@@ -1,42 +1,23 @@
-import type {
-  CashMovementKind,
-  CashMovementReason,
-  ExpenseCategory,
-  MoneyRecordType,
-} from '@dinavaravu/domain';
+import type {CashMovementReason, MoneyRecordType} from '@dinavaravu/domain';
 import type {TFunction} from 'i18next';
 import type {LucideIcon} from 'lucide-react-native';
-import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import Fuel from 'lucide-react-native/icons/fuel';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Pencil from 'lucide-react-native/icons/pencil';
-import ReceiptIndianRupee from 'lucide-react-native/icons/receipt-indian-rupee';
 import Store from 'lucide-react-native/icons/store';
-import Utensils from 'lucide-react-native/icons/utensils';
 import type {
   CashMovement,
   Entry,
   Expense,
 } from '../../../features/records/moneyRecordSelectors';
 import {
+  CASH_MOVEMENT_STYLES,
   describeEntry,
   ENTRY_KIND_STYLES,
+  EXPENSE_ICONS,
   type IconStyle,
   PAYMENT_METHOD_STYLES,
 } from '../../common/recordStyles';
-
-export const EXPENSE_ICONS: Record<ExpenseCategory, LucideIcon> = {
-  fuel: Fuel,
-  food: Utensils,
-  other: ReceiptIndianRupee,
-};
-
-export const CASH_MOVEMENT_STYLES: Record<CashMovementKind, IconStyle> = {
-  cash_in: {icon: ArrowDownLeft, tone: 'success'},
-  cash_out: {icon: ArrowUpRight, tone: 'info'},
-};
 
 export const CASH_MOVEMENT_REASON_ICONS: Record<
   CashMovementReason,

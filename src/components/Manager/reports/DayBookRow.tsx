@@ -6,10 +6,11 @@ import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {translateReason} from '../../../locales/translateReason';
 import {joinLabels} from '../../../utils/joinLabels';
-import {CASH_MOVEMENT_STYLES, EXPENSE_ICONS} from '../../Agent/day/dayRecords';
 import {
+  CASH_MOVEMENT_STYLES,
   describeEntry,
   ENTRY_KIND_STYLES,
+  EXPENSE_ICONS,
   type IconStyle,
   PAYMENT_METHOD_STYLES,
   VOIDED_STYLE,

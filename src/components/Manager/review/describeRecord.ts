@@ -1,10 +1,11 @@
 import type {TFunction} from 'i18next';
 import type {Schemas} from '../../../api/types';
 import type {DayRecord} from '../../../features/review/dayRecords';
-import {CASH_MOVEMENT_STYLES, EXPENSE_ICONS} from '../../Agent/day/dayRecords';
 import {
+  CASH_MOVEMENT_STYLES,
   describeEntry,
   ENTRY_KIND_STYLES,
+  EXPENSE_ICONS,
   type IconStyle,
   PAYMENT_METHOD_STYLES,
 } from '../../common/recordStyles';
