@@ -1,3 +1,4 @@
+import {constants} from 'node:zlib';
 import compression from 'compression';
 import express, {type Express} from 'express';
 import {xContentTypeOptions} from 'helmet';
@@ -33,7 +34,8 @@ export function createAppWithContext(
   app.use(
     createRequestLogger(context.logger),
     xContentTypeOptions(),
-    compression({threshold: 400}),
+    // Z_FILTERED skips short matches, which in UUIDs cost more than they save.
+    compression({threshold: 400, strategy: constants.Z_FILTERED}),
   );
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');

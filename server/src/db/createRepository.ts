@@ -8,7 +8,12 @@ import {
 } from 'drizzle-orm';
 import type {SQLiteColumn, SQLiteTable} from 'drizzle-orm/sqlite-core';
 import {ApiError, type ErrorCode} from '../errors';
-import {matchPlaceholders, prepareOnce} from './statements';
+import {
+  matchPlaceholders,
+  type PlaceholderValues,
+  prepareOnce,
+  prepareSelect,
+} from './statements';
 import {type BusinessContext, createStamp, type Stamp} from './transaction';
 
 type StampedTable = SQLiteTable & {businessId: SQLiteColumn; id: SQLiteColumn};
@@ -32,6 +37,10 @@ export type Repository<Row> = {
   /** Like `getById`, but treats a soft-deleted row as unknown. */
   getUndeletedById(context: BusinessContext, id: string): Row;
   listRows(context: BusinessContext, ...conditions: (SQL | undefined)[]): Row[];
+  /** Prepares a query for the rows that match `conditions`, which may have placeholders. */
+  prepareFilter(
+    ...conditions: (SQL | undefined)[]
+  ): (context: BusinessContext, values?: PlaceholderValues) => Row[];
   /** Prepares a query for the rows whose `column` has a given value. */
   prepareLookup(
     column: SQLiteColumn,
@@ -55,19 +64,18 @@ export function createRepository<Row extends object>(
     db.insert(table).values(placeholders).prepare(),
   );
 
-  const prepareLookup: Repository<Row>['prepareLookup'] = column => {
-    const getSelect = prepareOnce(db =>
-      db
-        .select()
+  const prepareFilter: Repository<Row>['prepareFilter'] = (...conditions) => {
+    const selectRows = prepareSelect(getTableColumns(table), select =>
+      select
         .from(table)
-        .where(matchPlaceholders(table.businessId, column))
-        .prepare(),
+        .where(and(matchPlaceholders(table.businessId), ...conditions)),
     );
-    return ({db, business}, value) =>
-      getSelect(db).all({
-        businessId: business.id,
-        [column.name]: value,
-      }) as Row[];
+    return ({db, business}, values) =>
+      selectRows(db, {...values, businessId: business.id}) as Row[];
+  };
+  const prepareLookup: Repository<Row>['prepareLookup'] = column => {
+    const listMatches = prepareFilter(eq(column, sql.placeholder('value')));
+    return (context, value) => listMatches(context, {value});
   };
   const listById = prepareLookup(table.id);
   const throwNotFound = (id: string): never => {
@@ -78,6 +86,7 @@ export function createRepository<Row extends object>(
   };
 
   return {
+    prepareFilter,
     prepareLookup,
     findById: (context, id) => listById(context, id)[0],
     getById: (context, id) => listById(context, id)[0] ?? throwNotFound(id),
@@ -85,12 +94,7 @@ export function createRepository<Row extends object>(
       listById(context, id).find(
         row => !('deletedAt' in row && row.deletedAt),
       ) ?? throwNotFound(id),
-    listRows: ({db, business}, ...conditions) =>
-      db
-        .select()
-        .from(table)
-        .where(and(eq(table.businessId, business.id), ...conditions))
-        .all() as Row[],
+    listRows: (context, ...conditions) => prepareFilter(...conditions)(context),
     insertRow(context, values, stamp = createStamp(context)) {
       const row = {
         ...nullValues,

@@ -206,6 +206,15 @@ test('the last position is the one recorded last, not received last', async () =
   });
 });
 
+test("the last position has its customer's new name", async () => {
+  const {head, customer, addEntry, getAgent} = await createPolledDay();
+  await addEntry();
+  await getAgent();
+  await head.patch(`/customers/${customer.id}`, {name: 'Meena'}).expect(200);
+
+  expect((await getAgent()).lastPosition.customerName).toBe('Meena');
+});
+
 test('shows a sync that changed nothing', async () => {
   const {server, agent, getAgent} = await createPolledDay();
   await pullChanges(agent);

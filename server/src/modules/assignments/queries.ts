@@ -1,10 +1,19 @@
-import {buildAssignmentId, resolveLineAgentId} from '@dinavaravu/domain';
+import {
+  buildAssignmentId,
+  groupBy,
+  resolveLineAgentId,
+} from '@dinavaravu/domain';
+import {isNull} from 'drizzle-orm';
 import {assignmentRepository, lineRepository} from '../../db/repositories';
-import {assignments, type LineRow} from '../../db/schema';
+import {assignments, type LineRow, lines} from '../../db/schema';
 import type {BusinessContext} from '../../db/transaction';
 
 export const listDateAssignments = assignmentRepository.prepareLookup(
   assignments.date,
+);
+
+export const listUndeletedLines = lineRepository.prepareFilter(
+  isNull(lines.deletedAt),
 );
 
 /** Returns who collects on `line` on `date`, by assignment or by default. */
@@ -20,17 +29,30 @@ export function findLineAgentId(
   );
 }
 
+/** Groups `businessLines` by who collects on them on `date`. */
+export function groupLinesByAgentId(
+  context: BusinessContext,
+  businessLines: LineRow[],
+  date: string,
+): Map<string | null, LineRow[]> {
+  const assignmentsByLineId = new Map(
+    listDateAssignments(context, date).map(row => [row.lineId, row]),
+  );
+  return groupBy(businessLines, line =>
+    resolveLineAgentId(line, assignmentsByLineId.get(line.id), date),
+  );
+}
+
 /** Lists the lines on which `agentId` collects on any of `dates`. */
 export function listAgentLines(
   context: BusinessContext,
   agentId: string,
   dates: string[],
 ): LineRow[] {
-  return lineRepository
-    .listRows(context)
-    .filter(
-      line =>
-        !line.deletedAt &&
-        dates.some(date => findLineAgentId(context, line, date) === agentId),
-    );
+  const businessLines = listUndeletedLines(context);
+  const agentLines = dates.flatMap(
+    date =>
+      groupLinesByAgentId(context, businessLines, date).get(agentId) ?? [],
+  );
+  return [...new Set(agentLines)];
 }

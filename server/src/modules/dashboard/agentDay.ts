@@ -1,14 +1,14 @@
 import {excludeVoided, getCoordinates, getDayStatus} from '@dinavaravu/domain';
 import type {StaffContext} from '../../context';
 import {customerRepository} from '../../db/repositories';
-import type {DaySessionRow, EntryRow, StaffRow} from '../../db/schema';
+import type {DaySessionRow, StaffRow} from '../../db/schema';
 import {
   calculateCurrentTotals,
   describeDaySession,
   loadDayClose,
 } from '../daySessions/dayClose';
-import {listSessionEntries} from '../daySessions/records';
 import {calculateLineProgress, type LineProgress} from './routeProgress';
+import {listSessionVisits, type SessionVisit} from './routeQueries';
 import type {AgentProgress} from './schemas';
 
 /** A staff member with today's lines and session. */
@@ -29,7 +29,7 @@ export type AgentDay = Pick<
 
 function findLastPosition(
   context: StaffContext,
-  entries: EntryRow[],
+  entries: SessionVisit[],
 ): AgentProgress['lastPosition'] {
   const entry = entries
     .filter(getCoordinates)
@@ -50,7 +50,7 @@ export function calculateAgentDay(
   context: StaffContext,
   {lineIds, session}: Collector,
 ): AgentDay {
-  const sessionEntries = session ? listSessionEntries(context, session.id) : [];
+  const sessionEntries = session ? listSessionVisits(context, session.id) : [];
   const dayClose = session && loadDayClose(context, session);
   const totals = dayClose && calculateCurrentTotals(context, dayClose);
   return {

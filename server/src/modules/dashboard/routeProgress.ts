@@ -10,12 +10,13 @@ import {
   type VisitStatus,
 } from '@dinavaravu/domain';
 import type {StaffContext} from '../../context';
-import type {EntryRow} from '../../db/schema';
 import {listLineCustomerIds} from '../sync/scopeQueries';
 import {
-  listLoanDateEntries,
+  type DateEntry,
+  listDateEntries,
   listRouteLoans,
   type RouteLoan,
+  type SessionVisit,
 } from './routeQueries';
 import type {Progress} from './schemas';
 
@@ -32,10 +33,11 @@ type LoanVisit = {
 function findLoanVisit(
   context: StaffContext,
   loan: RouteLoan,
+  dateEntries: DateEntry[],
   date: string,
 ): LoanVisit | null {
-  const dateEntries = listLoanDateEntries(context, loan.id, date);
-  if (!isLoanOnRoute({...loan, ...calculateLoanBalance(loan)}, dateEntries)) {
+  const {status} = calculateLoanBalance(loan);
+  if (!isLoanOnRoute({status, deletedAt: loan.deletedAt}, dateEntries)) {
     return null;
   }
   return {
@@ -66,7 +68,7 @@ function summarizeVisits(visits: LoanVisit[]): Progress {
 /** Summarizes a route by line. It has the customers of `lineIds` and those that its agent visited. */
 export function calculateLineProgress(
   context: StaffContext,
-  route: {date: string; lineIds: string[]; sessionEntries: EntryRow[]},
+  route: {date: string; lineIds: string[]; sessionEntries: SessionVisit[]},
 ): LineProgress[] {
   const {date, lineIds, sessionEntries} = route;
   const customerIds = new Set([
@@ -76,10 +78,21 @@ export function calculateLineProgress(
       .filter(({flags}) => !flags.includes('not_assigned'))
       .map(({customerId}) => customerId),
   ]);
+  const loans = listRouteLoans(context, customerIds, date);
+  const entriesByLoanId = groupBy(
+    listDateEntries(context, loans, date),
+    entry => entry.loanAccountId,
+  );
   const visitsByLineId = groupBy(
-    [...customerIds]
-      .flatMap(customerId => listRouteLoans(context, customerId, date))
-      .flatMap(loan => findLoanVisit(context, loan, date) ?? []),
+    loans.flatMap(
+      loan =>
+        findLoanVisit(
+          context,
+          loan,
+          entriesByLoanId.get(loan.id) ?? [],
+          date,
+        ) ?? [],
+    ),
     visit => visit.lineId,
   );
   return [...new Set([...lineIds, ...visitsByLineId.keys()])].map(lineId => ({

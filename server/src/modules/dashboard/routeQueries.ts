@@ -1,75 +1,108 @@
-import {and, eq, getTableColumns, isNull, lte, sql} from 'drizzle-orm';
+import {and, eq, isNull, lte, sql} from 'drizzle-orm';
+import {customers, entries, loanAccounts} from '../../db/schema';
 import {
-  customers,
-  entries,
-  type EntryRow,
-  type LoanAccountRow,
-  loanAccounts,
-} from '../../db/schema';
-import {matchPlaceholders, prepareOnce} from '../../db/statements';
+  encodeList,
+  matchAny,
+  matchPlaceholders,
+  prepareSelect,
+} from '../../db/statements';
 import type {BusinessContext} from '../../db/transaction';
+import {getActiveSince, isRecentlyActiveLoan} from '../loanAccounts/queries';
 
-export type RouteLoan = LoanAccountRow & {lineId: string};
-
-const getRouteLoansQuery = prepareOnce(db =>
-  db
-    .select({...getTableColumns(loanAccounts), lineId: customers.lineId})
-    .from(loanAccounts)
-    .innerJoin(
-      customers,
-      and(
-        eq(customers.businessId, loanAccounts.businessId),
-        eq(customers.id, loanAccounts.customerId),
-      ),
-    )
-    .where(
-      and(
-        matchPlaceholders(loanAccounts.businessId, loanAccounts.customerId),
-        lte(loanAccounts.createdDate, sql.placeholder('date')),
-      ),
-    )
-    .prepare(),
-);
-
-const getLoanDateEntriesQuery = prepareOnce(db =>
-  db
-    .select({kind: entries.kind, amount: entries.amount})
-    .from(entries)
-    .where(
-      and(
-        matchPlaceholders(
-          entries.businessId,
-          entries.loanAccountId,
-          entries.date,
+const selectRouteLoans = prepareSelect(
+  {
+    id: loanAccounts.id,
+    customerId: loanAccounts.customerId,
+    lineId: customers.lineId,
+    scheduleType: loanAccounts.scheduleType,
+    intervalDays: loanAccounts.intervalDays,
+    instalmentAmount: loanAccounts.instalmentAmount,
+    startDate: loanAccounts.startDate,
+    totalPayable: loanAccounts.totalPayable,
+    closedWeekdays: loanAccounts.closedWeekdays,
+    paidAmount: loanAccounts.paidAmount,
+    deletedAt: loanAccounts.deletedAt,
+  },
+  select =>
+    select
+      .from(loanAccounts)
+      .crossJoin(customers)
+      .where(
+        and(
+          matchPlaceholders(loanAccounts.businessId),
+          matchAny(loanAccounts.customerId, sql.placeholder('customerIds')),
+          lte(loanAccounts.createdDate, sql.placeholder('date')),
+          isRecentlyActiveLoan,
+          eq(customers.businessId, loanAccounts.businessId),
+          eq(customers.id, loanAccounts.customerId),
         ),
-        isNull(entries.voidedAt),
       ),
-    )
-    .prepare(),
 );
 
-/** Lists the customer's loans that existed on `date`, closed and deleted ones included. */
+const selectDateEntries = prepareSelect(
+  {
+    loanAccountId: entries.loanAccountId,
+    kind: entries.kind,
+    amount: entries.amount,
+  },
+  select =>
+    select
+      .from(entries)
+      .where(
+        and(
+          matchPlaceholders(entries.businessId, entries.date),
+          matchAny(entries.loanAccountId, sql.placeholder('loanIds')),
+          isNull(entries.voidedAt),
+        ),
+      ),
+);
+
+const selectSessionVisits = prepareSelect(
+  {
+    customerId: entries.customerId,
+    recordedAt: entries.recordedAt,
+    voidedAt: entries.voidedAt,
+    flags: entries.flags,
+    lat: entries.lat,
+    lng: entries.lng,
+  },
+  select =>
+    select
+      .from(entries)
+      .where(matchPlaceholders(entries.businessId, entries.daySessionId)),
+);
+
+export type RouteLoan = ReturnType<typeof selectRouteLoans>[number];
+export type DateEntry = ReturnType<typeof selectDateEntries>[number];
+export type SessionVisit = ReturnType<typeof selectSessionVisits>[number];
+
+/** Lists the customers' loans that existed on `date`, with those closed or deleted since its start. */
 export function listRouteLoans(
   {db, business}: BusinessContext,
-  customerId: string,
+  customerIds: Iterable<string>,
   date: string,
 ): RouteLoan[] {
-  return getRouteLoansQuery(db).all({
+  return selectRouteLoans(db, {
     businessId: business.id,
-    customerId,
+    customerIds: encodeList(customerIds),
     date,
+    activeSince: getActiveSince(date),
   });
 }
 
 /** Lists the entries of every agent, without the voided ones. */
-export function listLoanDateEntries(
+export function listDateEntries(
   {db, business}: BusinessContext,
-  loanAccountId: string,
+  loans: RouteLoan[],
   date: string,
-): Pick<EntryRow, 'kind' | 'amount'>[] {
-  return getLoanDateEntriesQuery(db).all({
-    businessId: business.id,
-    loanAccountId,
-    date,
-  });
+): DateEntry[] {
+  const loanIds = encodeList(loans.map(({id}) => id));
+  return selectDateEntries(db, {businessId: business.id, loanIds, date});
+}
+
+export function listSessionVisits(
+  {db, business}: BusinessContext,
+  daySessionId: string,
+): SessionVisit[] {
+  return selectSessionVisits(db, {businessId: business.id, daySessionId});
 }

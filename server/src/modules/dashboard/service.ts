@@ -1,28 +1,24 @@
-import {buildDaySessionId, groupBy, sumBy} from '@dinavaravu/domain';
-import {isNull} from 'drizzle-orm';
+import {buildDaySessionId, sumBy} from '@dinavaravu/domain';
 import type {StaffContext} from '../../context';
-import {
-  daySessionRepository,
-  lineRepository,
-  staffRepository,
-} from '../../db/repositories';
-import {lines} from '../../db/schema';
-import {findLineAgentId} from '../assignments/queries';
+import {daySessionRepository, staffRepository} from '../../db/repositories';
+import {groupLinesByAgentId, listUndeletedLines} from '../assignments/queries';
 import type {Collector} from './agentDay';
 import {loadCollectorDays} from './agentDayCache';
 import {summarizeFlags, summarizeUnapprovedDays} from './pendingWork';
 import {sumProgress} from './routeProgress';
 import type {Dashboard} from './schemas';
 
+const listStaff = staffRepository.prepareFilter();
+
 /** A deactivated staff member holds no line, but a day that they opened still counts. */
 function listCollectors(context: StaffContext): Collector[] {
   const {today} = context;
-  const linesByAgentId = groupBy(
-    lineRepository.listRows(context, isNull(lines.deletedAt)),
-    line => findLineAgentId(context, line, today),
+  const linesByAgentId = groupLinesByAgentId(
+    context,
+    listUndeletedLines(context),
+    today,
   );
-  return staffRepository
-    .listRows(context)
+  return listStaff(context)
     .map(member => {
       const heldLines = member.active ? linesByAgentId.get(member.id) : [];
       return {

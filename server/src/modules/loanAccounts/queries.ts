@@ -1,8 +1,12 @@
-import {calculateLoanBalance, RECENT_ENTRY_COUNT} from '@dinavaravu/domain';
-import {and, desc, isNull, lt} from 'drizzle-orm';
+import {
+  calculateLoanBalance,
+  getDateStartMs,
+  RECENT_ENTRY_COUNT,
+} from '@dinavaravu/domain';
+import {and, desc, gte, isNull, lt, or, sql} from 'drizzle-orm';
 import {loanAccountRepository} from '../../db/repositories';
 import {entries, type LoanAccountRow, loanAccounts} from '../../db/schema';
-import {matchPlaceholders, prepareOnce} from '../../db/statements';
+import {matchPlaceholders, prepareSelect} from '../../db/statements';
 import type {BusinessContext} from '../../db/transaction';
 import type {LoanAccount, RecentEntry} from './schemas';
 
@@ -11,30 +15,38 @@ export const isRunningLoan = and(
   lt(loanAccounts.paidAmount, loanAccounts.totalPayable),
 );
 
+/** Leaves out the loans that were closed or deleted before the timestamp `activeSince`. */
+export const isRecentlyActiveLoan = or(
+  isRunningLoan,
+  gte(loanAccounts.updatedAt, sql.placeholder('activeSince')),
+);
+
+export function getActiveSince(date: string): string {
+  return new Date(getDateStartMs(date)).toISOString();
+}
+
 export const listCustomerLoans = loanAccountRepository.prepareLookup(
   loanAccounts.customerId,
 );
 
-const getRecentEntriesQuery = prepareOnce(db => {
-  const {id, daySessionId, date, kind, method, skipReason, amount, voidedAt} =
-    entries;
-  return db
-    .select({
-      id,
-      daySessionId,
-      date,
-      kind,
-      method,
-      skipReason,
-      amount,
-      voidedAt,
-    })
-    .from(entries)
-    .where(matchPlaceholders(entries.businessId, entries.loanAccountId))
-    .orderBy(desc(entries.date), desc(entries.recordedAt))
-    .limit(RECENT_ENTRY_COUNT)
-    .prepare();
-});
+const selectRecentEntries = prepareSelect(
+  {
+    id: entries.id,
+    daySessionId: entries.daySessionId,
+    date: entries.date,
+    kind: entries.kind,
+    method: entries.method,
+    skipReason: entries.skipReason,
+    amount: entries.amount,
+    voidedAt: entries.voidedAt,
+  },
+  select =>
+    select
+      .from(entries)
+      .where(matchPlaceholders(entries.businessId, entries.loanAccountId))
+      .orderBy(desc(entries.date), desc(entries.recordedAt))
+      .limit(RECENT_ENTRY_COUNT),
+);
 
 /** Only the entries of `daySessionIds` carry their id. */
 export function listRecentEntries(
@@ -42,9 +54,8 @@ export function listRecentEntries(
   loanAccountId: string,
   daySessionIds?: ReadonlySet<string>,
 ): RecentEntry[] {
-  return getRecentEntriesQuery(db)
-    .all({businessId: business.id, loanAccountId})
-    .map(entry => ({
+  return selectRecentEntries(db, {businessId: business.id, loanAccountId}).map(
+    entry => ({
       id: daySessionIds?.has(entry.daySessionId) ? entry.id : undefined,
       date: entry.date,
       kind: entry.kind,
@@ -52,7 +63,8 @@ export function listRecentEntries(
       skipReason: entry.skipReason ?? undefined,
       amount: entry.amount,
       isVoided: entry.voidedAt ? true : undefined,
-    }));
+    }),
+  );
 }
 
 export function describeLoanAccount(

@@ -1,6 +1,7 @@
-import {getDateStartMs, parseDaySessionId} from '@dinavaravu/domain';
-import {type Column, gt, gte, or, type SQL} from 'drizzle-orm';
+import {parseDaySessionId} from '@dinavaravu/domain';
+import {and, type Column, gt, gte, type SQL, sql} from 'drizzle-orm';
 import type {StaffContext} from '../../context';
+import type {Repository} from '../../db/createRepository';
 import {
   assignmentRepository,
   cashMovementRepository,
@@ -23,29 +24,127 @@ import {
   loanAccounts,
   staff,
 } from '../../db/schema';
-import {matchAny} from '../../db/statements';
+import {
+  encodeList,
+  excludeFromIndexes,
+  matchAny,
+  type PlaceholderValues,
+} from '../../db/statements';
 import {describeDaySession, loadDayClose} from '../daySessions/dayClose';
-import {describeLoanAccount, isRunningLoan} from '../loanAccounts/queries';
+import {
+  describeLoanAccount,
+  getActiveSince,
+  isRecentlyActiveLoan,
+} from '../loanAccounts/queries';
 import type {Collections} from './schemas';
 import {listRouteDates, type Scope} from './scope';
 
-type ScopeConditions = Record<
-  'staff' | 'lines' | 'assignments' | 'customers' | 'loanAccounts',
-  (SQL | undefined)[]
->;
+type PullQuery = {
+  isWholeBusiness: boolean;
+  sinceSequence: number | null;
+} & PlaceholderValues;
 
-function buildScopeConditions(
+/** Prepares the full and the incremental query of a table, for a manager and for an agent. */
+function prepareCollection<Row>(
+  repository: Repository<Row>,
+  table: {changeSequence: Column},
+  conditions: {manager?: SQL; agent?: SQL},
+  {hasChangeIndex = false} = {},
+): (context: StaffContext, query: PullQuery) => Row[] {
+  const prepareQueries = (isInScope?: SQL) => ({
+    listAll: repository.prepareFilter(isInScope),
+    listChanged: repository.prepareFilter(
+      gt(table.changeSequence, sql.placeholder('sinceSequence')),
+      // Fewer rows change between two polls than a route has.
+      hasChangeIndex ? excludeFromIndexes(isInScope) : isInScope,
+    ),
+  });
+  const managerQueries = prepareQueries(conditions.manager);
+  const agentQueries = prepareQueries(conditions.agent);
+  return (context, query) => {
+    const {listAll, listChanged} = query.isWholeBusiness
+      ? managerQueries
+      : agentQueries;
+    return (query.sinceSequence === null ? listAll : listChanged)(
+      context,
+      query,
+    );
+  };
+}
+
+function matchList(column: Column, placeholderName: string): SQL {
+  return matchAny(column, sql.placeholder(placeholderName));
+}
+
+function matchOwnSessions(column: Column): {manager: SQL; agent: SQL} {
+  const condition = matchList(column, 'daySessionIds');
+  return {manager: condition, agent: condition};
+}
+
+const listStaff = prepareCollection(staffRepository, staff, {
+  agent: matchList(staff.id, 'staffIds'),
+});
+const listLines = prepareCollection(lineRepository, lines, {
+  agent: matchList(lines.id, 'lineIds'),
+});
+const listAssignments = prepareCollection(assignmentRepository, assignments, {
+  manager: gte(assignments.date, sql.placeholder('today')),
+  agent: and(
+    matchList(assignments.date, 'routeDates'),
+    matchList(assignments.lineId, 'lineIds'),
+  ),
+});
+const listCustomers = prepareCollection(
+  customerRepository,
+  customers,
+  {agent: matchList(customers.id, 'customerIds')},
+  {hasChangeIndex: true},
+);
+const listLoanAccounts = prepareCollection(
+  loanAccountRepository,
+  loanAccounts,
+  {
+    agent: and(
+      matchList(loanAccounts.customerId, 'customerIds'),
+      isRecentlyActiveLoan,
+    ),
+  },
+  {hasChangeIndex: true},
+);
+const listDaySessions = prepareCollection(
+  daySessionRepository,
+  daySessions,
+  matchOwnSessions(daySessions.id),
+);
+const listEntries = prepareCollection(
+  entryRepository,
+  entries,
+  matchOwnSessions(entries.daySessionId),
+);
+const listExpenses = prepareCollection(
+  expenseRepository,
+  expenses,
+  matchOwnSessions(expenses.daySessionId),
+);
+const listCashMovements = prepareCollection(
+  cashMovementRepository,
+  cashMovements,
+  matchOwnSessions(cashMovements.daySessionId),
+);
+
+function buildPullQuery(
   context: StaffContext,
   scope: Scope,
-): ScopeConditions {
+  sinceSequence: number | null,
+): PullQuery {
+  const query = {
+    isWholeBusiness: scope.isWholeBusiness,
+    sinceSequence,
+    today: context.today,
+    daySessionIds: encodeList(scope.daySessionIds),
+  };
   if (scope.isWholeBusiness) {
-    return {
-      staff: [],
-      lines: [],
-      assignments: [gte(assignments.date, context.today)],
-      customers: [],
-      loanAccounts: [],
-    };
+    return query;
   }
   // An agent needs a closed or deleted loan only if it changed during a session that they hold.
   const firstDate = [...scope.daySessionIds]
@@ -54,22 +153,13 @@ function buildScopeConditions(
       (earliest, date) => (date < earliest ? date : earliest),
       context.today,
     );
-  const isRecentlyChanged = gte(
-    loanAccounts.updatedAt,
-    new Date(getDateStartMs(firstDate)).toISOString(),
-  );
   return {
-    staff: [matchAny(staff.id, scope.staffIds)],
-    lines: [matchAny(lines.id, scope.lineIds)],
-    assignments: [
-      matchAny(assignments.date, listRouteDates(context)),
-      matchAny(assignments.lineId, scope.lineIds),
-    ],
-    customers: [matchAny(customers.id, scope.customerIds)],
-    loanAccounts: [
-      matchAny(loanAccounts.customerId, scope.customerIds),
-      or(isRunningLoan, isRecentlyChanged),
-    ],
+    ...query,
+    staffIds: encodeList(scope.staffIds),
+    lineIds: encodeList(scope.lineIds),
+    customerIds: encodeList(scope.customerIds),
+    routeDates: encodeList(listRouteDates(context)),
+    activeSince: getActiveSince(firstDate),
   };
 }
 
@@ -79,58 +169,20 @@ export function readCollections(
   scope: Scope,
   sinceSequence: number | null,
 ): Collections {
-  const {daySessionIds} = scope;
-  const conditions = buildScopeConditions(context, scope);
-  const matchChanged = (table: {changeSequence: Column}): SQL | undefined =>
-    sinceSequence === null
-      ? undefined
-      : gt(table.changeSequence, sinceSequence);
-
+  const query = buildPullQuery(context, scope, sinceSequence);
   return {
-    staff: staffRepository.listRows(
-      context,
-      matchChanged(staff),
-      ...conditions.staff,
+    staff: listStaff(context, query),
+    lines: listLines(context, query),
+    assignments: listAssignments(context, query),
+    customers: listCustomers(context, query),
+    loanAccounts: listLoanAccounts(context, query).map(loan =>
+      describeLoanAccount(context, loan, scope.daySessionIds),
     ),
-    lines: lineRepository.listRows(
-      context,
-      matchChanged(lines),
-      ...conditions.lines,
+    daySessions: listDaySessions(context, query).map(session =>
+      describeDaySession(loadDayClose(context, session)),
     ),
-    assignments: assignmentRepository.listRows(
-      context,
-      matchChanged(assignments),
-      ...conditions.assignments,
-    ),
-    customers: customerRepository.listRows(
-      context,
-      matchChanged(customers),
-      ...conditions.customers,
-    ),
-    loanAccounts: loanAccountRepository
-      .listRows(context, matchChanged(loanAccounts), ...conditions.loanAccounts)
-      .map(loan => describeLoanAccount(context, loan, daySessionIds)),
-    daySessions: daySessionRepository
-      .listRows(
-        context,
-        matchChanged(daySessions),
-        matchAny(daySessions.id, daySessionIds),
-      )
-      .map(session => describeDaySession(loadDayClose(context, session))),
-    entries: entryRepository.listRows(
-      context,
-      matchChanged(entries),
-      matchAny(entries.daySessionId, daySessionIds),
-    ),
-    expenses: expenseRepository.listRows(
-      context,
-      matchChanged(expenses),
-      matchAny(expenses.daySessionId, daySessionIds),
-    ),
-    cashMovements: cashMovementRepository.listRows(
-      context,
-      matchChanged(cashMovements),
-      matchAny(cashMovements.daySessionId, daySessionIds),
-    ),
+    entries: listEntries(context, query),
+    expenses: listExpenses(context, query),
+    cashMovements: listCashMovements(context, query),
   };
 }

@@ -46,7 +46,7 @@ export function getScope(context: StaffContext): Scope {
     listRouteDates(context),
   ).map(line => line.id);
   const visitedCustomers = unapprovedSessionIds.flatMap(id =>
-    listVisitedCustomers(context, id),
+    listVisitedCustomers(context, id, assignedLineIds),
   );
   return {
     isWholeBusiness: false,

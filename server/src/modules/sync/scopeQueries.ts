@@ -1,7 +1,25 @@
-import {and, desc, eq, inArray, isNull, lte, notLike, sql} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  inArray,
+  isNull,
+  isNotNull,
+  lte,
+  not,
+  notLike,
+  or,
+  sql,
+} from 'drizzle-orm';
 import type {StaffContext} from '../../context';
 import {customers, daySessions, entries} from '../../db/schema';
-import {matchPlaceholders, prepareOnce} from '../../db/statements';
+import {
+  encodeList,
+  matchAny,
+  matchPlaceholders,
+  prepareOnce,
+  prepareSelect,
+} from '../../db/statements';
 
 const getUnapprovedSessionsQuery = prepareOnce(db =>
   db
@@ -33,17 +51,15 @@ const getLatestSessionQuery = prepareOnce(db =>
     .prepare(),
 );
 
-const getLineCustomersQuery = prepareOnce(db =>
-  db
-    .select({id: customers.id})
+const selectLineCustomers = prepareSelect({id: customers.id}, select =>
+  select
     .from(customers)
     .where(
       and(
         matchPlaceholders(customers.businessId, customers.lineId),
         isNull(customers.deletedAt),
       ),
-    )
-    .prepare(),
+    ),
 );
 
 const getVisitedCustomersQuery = prepareOnce(db =>
@@ -62,6 +78,10 @@ const getVisitedCustomersQuery = prepareOnce(db =>
       and(
         matchPlaceholders(entries.businessId, entries.daySessionId),
         notLike(entries.flags, '%"not_assigned"%'),
+        or(
+          not(matchAny(customers.lineId, sql.placeholder('lineIds'))),
+          isNotNull(customers.deletedAt),
+        ),
       ),
     )
     .prepare(),
@@ -94,17 +114,20 @@ export function listLineCustomerIds(
   {db, business}: StaffContext,
   lineId: string,
 ): string[] {
-  return getLineCustomersQuery(db)
-    .all({businessId: business.id, lineId})
-    .map(({id}) => id);
+  return selectLineCustomers(db, {businessId: business.id, lineId}).map(
+    ({id}) => id,
+  );
 }
 
+/** Lists the session's visited customers, except those that `lineIds` already have. */
 export function listVisitedCustomers(
   {db, business}: StaffContext,
   daySessionId: string,
+  lineIds: string[],
 ): {id: string; lineId: string}[] {
   return getVisitedCustomersQuery(db).all({
     businessId: business.id,
     daySessionId,
+    lineIds: encodeList(lineIds),
   });
 }
