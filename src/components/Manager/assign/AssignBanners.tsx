@@ -86,7 +86,7 @@ export const AssignBanners: FC<Props> = ({editor, onShowDate}) => {
           message={t('assign.noAgents')}
           action={{
             label: t('assign.inviteAgent'),
-            onPress: () => navigation.navigate('Staff'),
+            onPress: () => navigation.navigate('StaffForm'),
           }}
         />
       )}

@@ -58,7 +58,7 @@ export const FirstStepsGuide: FC<Props> = ({steps}) => {
     },
     // Only an owner reaches this step: it is done in a business that has a head.
     agent: {
-      onPress: () => navigate('Staff'),
+      onPress: () => navigate('StaffForm'),
       alternative: (
         <Button
           variant="outline"
