@@ -27,11 +27,13 @@ export const useShareFile = (
   const getErrorMessage = useErrorMessage();
   const {mutate, isPending, variables} = useMutation({
     async mutationFn({fileName, requestFile}: FileRequest) {
-      const blob = await readResponse(requestFile(transferApi));
-      const dataUrl = await readDataUrl(blob);
+      const request = requestFile(transferApi);
+      const dataUrl = await readDataUrl(await readResponse(request));
+      const {headers} = (await request).response;
       await share.shareFile({
         fileName,
-        mimeType: blob.type,
+        // On Android a downloaded Blob has no type, and no app accepts a share without one.
+        mimeType: headers.get('Content-Type') ?? 'application/octet-stream',
         base64: dataUrl.slice(dataUrl.indexOf(',') + 1),
       });
     },
