@@ -78,6 +78,14 @@ module.exports = typescriptEslint.config(
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+          message: 'React Native renders a string only inside Text.',
+        },
+      ],
     },
   },
   restrictImports(['App.tsx', 'src/**'], []),

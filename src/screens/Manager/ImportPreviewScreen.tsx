@@ -66,7 +66,6 @@ export const ImportPreviewScreen: FC<AppScreenProps<'ImportPreview'>> = ({
       header={<StackHeader {...titles} />}
       footer={
         <>
-          {' '}
           {error ? (
             <Banner
               tone="danger"
