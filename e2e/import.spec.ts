@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {buildLoanCsv, readSampleFile} from '../server/test/support/loanFiles';
 import {buildWorkbook, parseCsv} from '../server/test/support/spreadsheets';
 import {pickAgent, publishChanges} from './support/assign';
+import {fillLoanAmounts, getRow, openCustomers} from './support/customers';
 import {expect, test} from './support/fixtures';
 import {openImport, pickLoanFile} from './support/spreadsheets';
 
@@ -95,6 +96,27 @@ test('an import whose response is lost adds its loans once', async ({
 
   await expect(app.getText('1 loan imported')).toBeVisible();
   expect((await business.owner.get('/sync')).body.loanAccounts).toHaveLength(2);
+});
+
+test('a file is not read while a loan is still in the outbox', async ({
+  business,
+  openApp,
+}) => {
+  const app = await openCustomers(openApp, business.owner);
+  await app.page.route('**/loan-accounts/*', route => route.abort());
+  await getRow(app, 'Meena Stores').click();
+  await app.pressButton('Add loan');
+  await fillLoanAmounts(app, {
+    principal: '1000',
+    totalPayable: '1200',
+    instalment: '100',
+  });
+  await app.pressButton('Save loan');
+  await app.pressButton('Back');
+
+  await pickLoanFile(await openImport(app), buildLoanCsv({}));
+
+  await expect(app.getText(app.t('errors.network_error'))).toBeVisible();
 });
 
 test('an old .xls file gets a message that says how to save it', async ({

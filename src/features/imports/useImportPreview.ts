@@ -6,12 +6,14 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {createUploadOptions} from '../../api/createUploadOptions';
+import {AppError} from '../../api/errors';
 import {readResponse} from '../../api/readResponse';
 import type {Schemas} from '../../api/types';
 import {
   type SpreadsheetUpload,
   useSpreadsheetUpload,
 } from '../files/useSpreadsheetUpload';
+import {selectPendingItems} from '../outbox/selectors';
 import {useWorkspace} from '../workspace/useWorkspace';
 
 export type ImportPreview = Schemas['ImportPreview'];
@@ -22,12 +24,19 @@ const getPreviewKey = (uploadId: string) => ['importPreview', uploadId];
 export const useImportUpload = (
   onPreview: (uploadId: string) => void,
 ): SpreadsheetUpload => {
-  const {transferApi, requestSync} = useWorkspace();
+  const {transferApi, requestSync, store} = useWorkspace();
   const queryClient = useQueryClient();
   return useSpreadsheetUpload(
     async file => {
       // A loan that is still in the outbox would not be recognized, and would be imported again.
       await requestSync();
+      const pendingItems = selectPendingItems(store.getState());
+      if (pendingItems.some(item => item.entityType === 'loanAccount')) {
+        throw new AppError(
+          'network_error',
+          'The outbox has a pending loanAccount.',
+        );
+      }
       return readResponse(
         transferApi.POST('/imports', createUploadOptions(file, {})),
       );
