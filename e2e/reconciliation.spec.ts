@@ -39,3 +39,24 @@ test('Reports states the latest result', async ({business, openApp}) => {
     app.page.getByRole('button', {name: 'Check UPI with bank'}),
   ).toContainText('1 entry not in the statement');
 });
+
+test('an entry that is voided while its day is in view shows as voided on return', async ({
+  business,
+  openApp,
+}) => {
+  await business.openDay();
+  const entry = await business.addEntry({
+    method: 'upi',
+    upiRef: '700822222222',
+  });
+  const app = await openReconciliation(
+    await openApp(business.owner.staff.phone),
+  );
+  await pickStatement(app, STATEMENT);
+  await app.getText('UTR 700822222222').click();
+  await business.voidEntry(entry.id);
+
+  await app.pressButton('Back');
+
+  await expect(app.getText('Voided')).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   useQuery,
   useQueryClient,
@@ -46,12 +47,16 @@ export const useReconciliationItems = (
   status: ReconciliationStatus,
 ): PagedQuery<ReconciliationItem> => {
   const {api} = useWorkspace();
-  return usePagedQuery([...getResultKey(id), status], offset =>
-    readResponse(
-      api.GET('/reconciliations/{id}/items', {
-        params: {path: {id}, query: {status, offset}},
-      }),
-    ),
+  return usePagedQuery(
+    [...getResultKey(id), status],
+    offset =>
+      readResponse(
+        api.GET('/reconciliations/{id}/items', {
+          params: {path: {id}, query: {status, offset}},
+        }),
+      ),
+    // Reloads on return from an entry's day, where the owner may have voided it.
+    {subscribed: useIsFocused()},
   );
 };
 
