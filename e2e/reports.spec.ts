@@ -132,6 +132,22 @@ test('a report is shared as a workbook named after its dates', async ({
   });
 });
 
+test("a customer's statement is found by a loan's account number", async ({
+  business,
+  openApp,
+}) => {
+  const customer = await business.addCustomer({name: 'Arul Fruits'});
+  await business.addLoan({customerId: customer.id, accountNumber: 'K42'});
+  const app = await launchReports(openApp, business.head);
+  await openReport(app, 'statement');
+
+  await app.fillField(app.t('customers.search'), 'k42');
+
+  await expect(app.getText(/^(Arul Fruits|Meena Stores)$/)).toHaveText([
+    'Arul Fruits',
+  ]);
+});
+
 test("a customer's statement is shared as a PDF", async ({
   business,
   openApp,

@@ -65,9 +65,9 @@ test.describe('the demo business', () => {
     await app.getText(t('reports.export.title')).scrollIntoViewIfNeeded();
     await captureScreen(app, 'menu');
     await openReport(app, 'statement');
-    await app.fillField(t('common.search'), 'Kavitha');
+    await app.fillField(t('customers.search'), 'Kavitha');
     await captureScreen(app, 'sheet-customers');
-    await app.page.getByRole('radio', {name: 'Kavitha'}).first().click();
+    await app.page.getByRole('button', {name: 'Kavitha'}).first().click();
     await captureLoadedScreen(
       app,
       'statement-demo',

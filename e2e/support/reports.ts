@@ -15,7 +15,7 @@ export function openReport(app, name) {
 
 export async function openStatement(app, customerName) {
   await openReport(app, 'statement');
-  await app.page.getByRole('radio', {name: customerName}).first().click();
+  await app.page.getByRole('button', {name: customerName}).first().click();
 }
 
 export async function filterReport(app, lineOrAgentName) {

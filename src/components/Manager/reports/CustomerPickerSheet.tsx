@@ -1,41 +1,68 @@
-import {type FC, useMemo} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {selectCustomersByLineId} from '../../../features/records/customerSelectors';
-import {selectLines} from '../../../features/records/lineSelectors';
+import {useCustomerSearch} from '../../../features/customers/useCustomerSearch';
+import {selectLinesById} from '../../../features/records/lineSelectors';
 import {useAppSelector} from '../../../store/hooks';
 import {joinLabels} from '../../../utils/joinLabels';
-import {OptionSheet} from '../../ui';
+import {formatPhone} from '../../../utils/phone';
+import {
+  Avatar,
+  BottomSheet,
+  ListRow,
+  NoResultsState,
+  SearchField,
+  Text,
+} from '../../ui';
 
 type Props = {onSelect: (customerId: string) => void; onClose: () => void};
 
 export const CustomerPickerSheet: FC<Props> = ({onSelect, onClose}) => {
   const {t} = useTranslation();
-  const lines = useAppSelector(selectLines);
-  const customersByLineId = useAppSelector(selectCustomersByLineId);
-  const options = useMemo(
-    () =>
-      lines.flatMap(line =>
-        (customersByLineId.get(line.id) ?? []).map(({id, name, phone}) => ({
-          value: id,
-          label: name,
-          description: joinLabels(line.name, phone),
-        })),
-      ),
-    [lines, customersByLineId],
-  );
+  const linesById = useAppSelector(selectLinesById);
+  const [query, setQuery] = useState('');
+  const {matches, loadNextPage} = useCustomerSearch(query, undefined);
   return (
-    <OptionSheet
+    <BottomSheet
       isVisible
-      title={t('reports.statement.title')}
-      subtitle={
-        options.length > 0
-          ? t('reports.statement.chooseCustomer')
-          : t('reports.statement.noCustomers')
-      }
-      options={options}
-      value={null}
-      onChange={onSelect}
-      onClose={onClose}
-    />
+      isScrollable={false}
+      title={t('reports.statement.chooseCustomer')}
+      onClose={onClose}>
+      <SearchField
+        placeholder={t('customers.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <FlashList
+        data={matches}
+        keyExtractor={customer => customer.id}
+        renderItem={({item: {id, name, lineId, phone}}) => (
+          <ListRow
+            leading={<Avatar name={name} />}
+            title={name}
+            subtitle={joinLabels(
+              linesById.get(lineId)?.name,
+              phone && formatPhone(phone),
+            )}
+            onPress={() => {
+              onClose();
+              onSelect(id);
+            }}
+          />
+        )}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{disabled: true}}
+        ListEmptyComponent={
+          query ? (
+            <NoResultsState />
+          ) : (
+            <Text tone="secondary" align="center">
+              {t('reports.statement.noCustomers')}
+            </Text>
+          )
+        }
+        onEndReached={loadNextPage}
+      />
+    </BottomSheet>
   );
 };
