@@ -3,42 +3,26 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {StaffRow} from '../../components/Settings/staff/StaffRow';
-import {
-  Button,
-  EmptyState,
-  Screen,
-  ScreenList,
-  StackHeader,
-} from '../../components/ui';
-import {
-  selectCurrentStaff,
-  selectStaff,
-} from '../../features/records/cacheSelectors';
+import {StaffSection} from '../../components/Settings/staff/StaffSection';
+import {Button, EmptyState, Screen, StackHeader} from '../../components/ui';
+import {selectStaff} from '../../features/records/cacheSelectors';
 import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
 import {useSyncRefresh} from '../../features/sync/useSyncRefresh';
 import type {AppScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
-import {spacing} from '../../theme';
 
 export const StaffScreen: FC<AppScreenProps<'Staff'>> = ({navigation}) => {
   const {t} = useTranslation();
-  const currentStaffId = useAppSelector(selectCurrentStaff).id;
-  const staff = [...useAppSelector(selectStaff)].sort(
-    (first, second) =>
-      Number(second.active) - Number(first.active) ||
-      ROLES.indexOf(first.role) - ROLES.indexOf(second.role),
-  );
-  const activeCount = staff.filter(member => member.active).length;
+  const staff = useAppSelector(selectStaff);
+  const activeStaff = staff.filter(member => member.active);
 
   return (
     <Screen
-      isScrollable={false}
+      {...useSyncRefresh()}
       header={
         <StackHeader
           title={t('staff.title')}
-          subtitle={t('staff.activeCount', {activeCount})}
+          subtitle={t('staff.activeCount', {activeCount: activeStaff.length})}
         />
       }
       footer={
@@ -49,27 +33,24 @@ export const StaffScreen: FC<AppScreenProps<'Staff'>> = ({navigation}) => {
           onPress={() => navigation.navigate('StaffForm')}
         />
       }>
-      <ScreenList
-        variant="grouped"
-        data={staff}
-        keyExtractor={member => member.id}
-        renderItem={({item}) => (
-          <StaffRow member={item} isSelf={item.id === currentStaffId} />
-        )}
-        ListFooterComponentStyle={styles.footer}
-        ListFooterComponent={
-          staff.length === 1 ? (
-            <EmptyState
-              icon={Users}
-              title={t('staff.emptyTitle')}
-              message={t('staff.emptyMessage')}
-            />
-          ) : null
-        }
-        {...useSyncRefresh()}
+      {ROLES.map(role => (
+        <StaffSection
+          key={role}
+          title={t(`domain.role.${role}`)}
+          members={activeStaff.filter(member => member.role === role)}
+        />
+      ))}
+      <StaffSection
+        title={t('staff.inactive')}
+        members={staff.filter(member => !member.active)}
       />
+      {staff.length === 1 && (
+        <EmptyState
+          icon={Users}
+          title={t('staff.emptyTitle')}
+          message={t('staff.emptyMessage')}
+        />
+      )}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({footer: {paddingTop: spacing.xl}});

@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {formatPhone} from '../../../utils/phone';
 import {Avatar, Badge, Column, Row, Text} from '../../ui';
@@ -9,15 +10,17 @@ export const ProfileRow: FC<{member: Schemas['Staff']}> = ({member}) => {
   return (
     <Row gap="md">
       <Avatar name={member.name} size={48} />
-      <Column isFlexible>
-        <Text variant="heading">{member.name}</Text>
-        <Row isWrapping justify="space-between" gap="xs">
+      <Row isWrapping justify="space-between" gap="xs" style={styles.details}>
+        <Column style={styles.titles}>
+          <Text variant="heading">{member.name}</Text>
           <Text variant="caption" tone="secondary">
             {member.phone && formatPhone(member.phone)}
           </Text>
-          <Badge tone="brand" label={t(`domain.role.${member.role}`)} />
-        </Row>
-      </Column>
+        </Column>
+        <Badge tone="brand" label={t(`domain.role.${member.role}`)} />
+      </Row>
     </Row>
   );
 };
+
+const styles = StyleSheet.create({details: {flex: 1}, titles: {flexShrink: 1}});
