@@ -18,7 +18,7 @@ type BusinessForm<Values> = {
 /** A form that patches the business and closes its screen. A failed save keeps the values. */
 export const useBusinessForm = <Values extends BusinessPatch>(
   initialValues: Values,
-  validationSchema?: Schema,
+  validationSchema: Schema,
 ): BusinessForm<Values> => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();

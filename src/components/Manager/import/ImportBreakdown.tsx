@@ -4,6 +4,8 @@ import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ImportPreview} from '../../../features/imports/useImportPreview';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {joinLabels} from '../../../utils/joinLabels';
+import {describeSchedule} from '../../common/describeSchedule';
 import {
   AmountText,
   Avatar,
@@ -63,16 +65,17 @@ export const ImportBreakdown: FC<{preview: ImportPreview}> = ({
             key={index}
             leading={<Avatar name={loan.name} />}
             title={loan.name}
-            subtitle={`${t('import.row', {row: String(loan.row)})} · ${loan.lineName}`}
+            subtitle={joinLabels(
+              t('import.row', {row: String(loan.row)}),
+              loan.lineName,
+            )}
             trailing={<AmountText paise={loan.outstanding} />}>
             <Text variant="caption">
               {t('import.sampleTerms', {
                 date: formatLongDate(loan.startDate),
                 total: formatPaise(loan.totalPayable),
                 instalment: formatPaise(loan.instalmentAmount),
-                schedule: loan.intervalDays
-                  ? t('domain.intervalDays', {count: loan.intervalDays})
-                  : t(`domain.scheduleType.${loan.scheduleType}`),
+                schedule: describeSchedule(t, loan),
               })}
             </Text>
           </ListRow>

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
+import {joinLabels} from '../../../utils/joinLabels';
 import {ListRow} from '../../ui';
 
 type Props = {rowError: Schemas['ImportRowError']};
@@ -13,9 +14,11 @@ export const RowErrorRow = memo(({rowError}: Props) => {
     <ListRow
       icon={CircleAlert}
       tone="danger"
-      title={[sheetName, t('import.row', {row: String(row)}), customerName]
-        .filter(Boolean)
-        .join(' · ')}
+      title={joinLabels(
+        sheetName,
+        t('import.row', {row: String(row)}),
+        customerName,
+      )}
       subtitle={t(`import.causes.${cause}`, {column, value})}
     />
   );

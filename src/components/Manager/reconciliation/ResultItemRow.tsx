@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ReconciliationItem} from '../../../features/reconciliations/queries';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {joinLabels} from '../../../utils/joinLabels';
 import {AmountText, Badge, Column, ListRow, Text} from '../../ui';
 import {STATUS_STYLES} from './statusStyles';
 
@@ -29,9 +30,7 @@ export const ResultItemRow = memo(({item, onOpenDay}: Props) => {
       title={
         item.customerName ?? item.reference ?? t('reconciliation.upiCredit')
       }
-      subtitle={[formatDayMonth(item.date), item.agentName]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinLabels(formatDayMonth(item.date), item.agentName)}
       trailing={
         <AmountText paise={item.amount} isStruckThrough={Boolean(voidedAt)} />
       }

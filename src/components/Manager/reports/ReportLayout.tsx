@@ -20,7 +20,7 @@ import {ShareButtons} from './ShareButtons';
 
 type Props<Item> = Pick<
   ComponentProps<typeof ScreenList<Item>>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'variant'
+  'renderItem' | 'keyExtractor' | 'variant'
 > & {
   name: ReportName;
   selection: ReportSelection;

@@ -15,11 +15,9 @@ import {
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {useAppSelector} from '../../../store/hooks';
+import {joinLabels} from '../../../utils/joinLabels';
 import {ExportRow} from '../../Manager/reports/ExportRow';
 import {ListCard, ListRow} from '../../ui';
-
-const joinParts = (parts: (string | false | null)[]): string =>
-  parts.filter(Boolean).join(' · ');
 
 export const OwnerCard: FC = () => {
   const {t} = useTranslation();
@@ -30,24 +28,24 @@ export const OwnerCard: FC = () => {
   const {subscriptionStatus: status, subscriptionEndDate: endDate} = business;
   const holidayCount = business.holidayDates.length;
 
-  const staffSummary = joinParts(
-    ROLES.filter(role => role !== 'owner').map(role => {
+  const staffSummary = joinLabels(
+    ...ROLES.filter(role => role !== 'owner').map(role => {
       const count = staff.filter(
         member => member.active && member.role === role,
       ).length;
       return count > 0 && t(`staff.count.${role}`, {count});
     }),
   );
-  const holidaySummary = joinParts([
+  const holidaySummary = joinLabels(
     formatWeekdays(business.closedWeekdays, formatWeekday),
     holidayCount > 0 && t('holidays.dateCount', {count: holidayCount}),
-  ]);
-  const subscriptionSummary = joinParts([
+  );
+  const subscriptionSummary = joinLabels(
     t(`subscription.status.${status}`),
     status !== 'lapsed' &&
       endDate &&
       t('subscription.until', {date: formatDate(endDate)}),
-  ]);
+  );
 
   return (
     <ListCard>
@@ -55,7 +53,7 @@ export const OwnerCard: FC = () => {
         icon={Store}
         tone="brand"
         title={t('business.title')}
-        subtitle={joinParts([business.name, business.receiptPrefix])}
+        subtitle={joinLabels(business.name, business.receiptPrefix)}
         onPress={() => navigation.navigate('Business')}
       />
       <ListRow
