@@ -30,6 +30,29 @@ export type Cache = Collections & {
   inclusion: Inclusion;
 };
 
+type RecordCombiner = <Item extends {id: string}>(
+  first?: Item[],
+  second?: Item[],
+) => Item[];
+
+export function combineCollections(
+  first: Collections | null,
+  second: Partial<Collections>,
+  combineRecords: RecordCombiner,
+): Collections {
+  return {
+    staff: combineRecords(first?.staff, second.staff),
+    lines: combineRecords(first?.lines, second.lines),
+    assignments: combineRecords(first?.assignments, second.assignments),
+    customers: combineRecords(first?.customers, second.customers),
+    loanAccounts: combineRecords(first?.loanAccounts, second.loanAccounts),
+    daySessions: combineRecords(first?.daySessions, second.daySessions),
+    entries: combineRecords(first?.entries, second.entries),
+    expenses: combineRecords(first?.expenses, second.expenses),
+    cashMovements: combineRecords(first?.cashMovements, second.cashMovements),
+  };
+}
+
 export function isIncluded(
   inclusion: Inclusion | undefined,
   sequence: number,

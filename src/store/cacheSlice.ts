@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, freeze, type PayloadAction} from '@reduxjs/toolkit';
 import type {Cache} from './cache';
 
 export const cacheSlice = createSlice({
@@ -6,7 +6,9 @@ export const cacheSlice = createSlice({
   /** Null until the first pull. */
   initialState: null as Cache | null,
   reducers: {
-    replaceCache: (_state, action: PayloadAction<Cache>) => action.payload,
+    // Immer would deep-freeze every record, but it skips a value that is already frozen.
+    replaceCache: (_state, action: PayloadAction<Cache>) =>
+      freeze(action.payload),
   },
 });
 

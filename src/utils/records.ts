@@ -3,7 +3,9 @@ type Identified = {id: string};
 export function indexById<Item extends Identified>(
   records: readonly Item[],
 ): Map<string, Item> {
-  return new Map(records.map(record => [record.id, record]));
+  const recordsById = new Map<string, Item>();
+  records.forEach(record => recordsById.set(record.id, record));
+  return recordsById;
 }
 
 /** Replaces or appends `changedRecords` by id. Without any, it returns `records` itself. */
@@ -11,7 +13,17 @@ export function upsertRecords<Item extends Identified>(
   records: Item[] = [],
   changedRecords: Item[] = [],
 ): Item[] {
-  return changedRecords.length === 0
-    ? records
-    : [...indexById(records.concat(changedRecords)).values()];
+  if (changedRecords.length === 0) {
+    return records;
+  }
+  const remainingById = indexById(changedRecords);
+  return records
+    .map(record => {
+      const changedRecord = remainingById.get(record.id);
+      if (changedRecord) {
+        remainingById.delete(record.id);
+      }
+      return changedRecord ?? record;
+    })
+    .concat([...remainingById.values()]);
 }

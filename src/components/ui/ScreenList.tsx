@@ -9,6 +9,9 @@ import {RefreshControl, StyleSheet, View} from 'react-native';
 import {colors, spacing} from '../../theme';
 import {ListCardItem} from './ListCardItem';
 
+/** How far beyond the viewport rows are rendered. Each keystroke of a search renders them all again. */
+const DRAW_DISTANCE = 200;
+
 type Props<Item> = Omit<
   FlashListProps<Item>,
   'data' | 'renderItem' | 'refreshing'
@@ -51,6 +54,7 @@ export const ScreenList = <Item,>({
     <FlashList
       data={data}
       renderItem={renderRow}
+      drawDistance={DRAW_DISTANCE}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       // The default anchors the first visible row, which hides the rows that a filter adds above it.

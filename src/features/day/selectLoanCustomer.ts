@@ -1,13 +1,13 @@
 import type {Schemas} from '../../api/types';
 import type {RootState} from '../../store/createStore';
 import {selectCustomersById} from '../records/customerSelectors';
-import {selectLoanAccountsById} from '../records/loanSelectors';
+import {selectLoanAccountGetter} from '../records/loanSelectors';
 
 /** Returns undefined when the loan has left this phone's scope. */
 export function selectLoanCustomer(
   state: RootState,
   loanAccountId: string,
 ): Schemas['Customer'] | undefined {
-  const loan = selectLoanAccountsById(state).get(loanAccountId);
+  const loan = selectLoanAccountGetter(state)(loanAccountId);
   return loan && selectCustomersById(state).get(loan.customerId);
 }

@@ -16,6 +16,7 @@ import {
   type CashMovement,
   type Entry,
   type Expense,
+  listSessionRecords,
   selectCashMovements,
   selectEntries,
   selectExpenses,
@@ -115,12 +116,10 @@ export const selectDay = createSelector(
     if (!session) {
       return null;
     }
-    const isInSession = (record: {daySessionId: string}): boolean =>
-      record.daySessionId === session.id;
     const records = {
-      entries: entries.filter(isInSession),
-      expenses: expenses.filter(isInSession),
-      cashMovements: cashMovements.filter(isInSession),
+      entries: listSessionRecords(entries, session.id),
+      expenses: listSessionRecords(expenses, session.id),
+      cashMovements: listSessionRecords(cashMovements, session.id),
     };
     return {
       session,

@@ -7,7 +7,7 @@ import {holdItem, releaseItem} from '../../store/outboxSlice';
 import {assertDayOpen} from '../daySessions/thunks';
 import {selectOutboxItem} from '../outbox/selectors';
 import {appendItem, copyToJournal, storeItems} from '../outbox/thunks';
-import {selectEntriesById} from '../records/moneyRecordSelectors';
+import {selectEntryGetter} from '../records/moneyRecordSelectors';
 import {createTimestamp} from '../sync/time';
 import {getNextReceiptNumber} from './receiptNumber';
 
@@ -79,7 +79,7 @@ export const recordEntry =
   (id: string, values: EntryValues, onPosition?: PositionListener): AppThunk =>
   (dispatch, getState, {credentials}) => {
     const state = getState();
-    if (selectEntriesById(state).has(id)) {
+    if (selectEntryGetter(state)(id)) {
       return;
     }
     assertDayOpen(state, values.daySessionId);

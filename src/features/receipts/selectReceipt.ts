@@ -3,8 +3,8 @@ import type {Schemas} from '../../api/types';
 import type {RootState} from '../../store/createStore';
 import {selectBusiness, selectCurrentStaff} from '../records/cacheSelectors';
 import {selectCustomersById} from '../records/customerSelectors';
-import {selectLoanAccountsById} from '../records/loanSelectors';
-import {type Entry, selectEntriesById} from '../records/moneyRecordSelectors';
+import {selectLoanAccountGetter} from '../records/loanSelectors';
+import {type Entry, selectEntryGetter} from '../records/moneyRecordSelectors';
 
 export type Receipt = {
   entry: Entry;
@@ -19,14 +19,14 @@ export type Receipt = {
 };
 
 const selectEntry = (state: RootState, entryId: string): Entry | undefined =>
-  selectEntriesById(state).get(entryId);
+  selectEntryGetter(state)(entryId);
 
 function selectEntryLoan(
   state: RootState,
   entryId: string,
 ): Schemas['LoanAccount'] | undefined {
   const entry = selectEntry(state, entryId);
-  return entry && selectLoanAccountsById(state).get(entry.loanAccountId);
+  return entry && selectLoanAccountGetter(state)(entry.loanAccountId);
 }
 
 function selectEntryCustomer(

@@ -17,8 +17,8 @@ import {applyEdit, listUndeleted} from './applyEdit';
 import {selectBusiness, selectCache} from './cacheSelectors';
 import {
   type Entry,
-  selectCachedEntries,
-  selectEntries,
+  selectCachedEntriesById,
+  selectLocalEntriesById,
 } from './moneyRecordSelectors';
 
 type LoanAccount = Schemas['LoanAccount'];
@@ -67,7 +67,8 @@ function applyCustomerDeletion(
     .forEach(loan => loansById.set(loan.id, {...loan, deletedAt: createdAt}));
 }
 
-const selectEditedLoansById = createSelector(
+/** Balances here leave out the entries and voids in the outbox, so a save does not change the result. */
+export const selectEditedLoansById = createSelector(
   [
     (state: RootState) => selectCache(state).loanAccounts,
     createLocalItemsSelector('loanAccount', 'customer'),
@@ -110,21 +111,41 @@ const applyEntry = weakMapMemoize(
   },
 );
 
-/** Includes deleted loans. Balances count the entries and voids in the outbox. */
-export const selectLoanAccountsById = createSelector(
-  [selectEditedLoansById, selectEntries, selectCachedEntries],
-  (editedLoansById, entries, cachedEntries) => {
-    const loansById = new Map(editedLoansById);
-    const cachedEntriesById = indexById(cachedEntries);
-    for (const entry of entries) {
-      const loan = loansById.get(entry.loanAccountId);
-      const cachedEntry = cachedEntriesById.get(entry.id);
-      if (loan && entry !== cachedEntry) {
-        loansById.set(loan.id, applyEntry(loan, entry, cachedEntry));
+/** Only the loans that have an entry or void in the outbox. */
+const selectCollectedLoansById = createSelector(
+  [selectEditedLoansById, selectLocalEntriesById, selectCachedEntriesById],
+  (editedLoansById, localEntriesById, cachedEntriesById) => {
+    const loansById = new Map<string, LoanAccount>();
+    for (const entry of localEntriesById.values()) {
+      const {id, loanAccountId} = entry;
+      const loan =
+        loansById.get(loanAccountId) ?? editedLoansById.get(loanAccountId);
+      if (loan) {
+        loansById.set(
+          loan.id,
+          applyEntry(loan, entry, cachedEntriesById.get(id)),
+        );
       }
     }
     return loansById;
   },
+);
+
+/** Looks a loan up as `selectLoanAccountsById` does, without a copy of every loan after each save. */
+export const selectLoanAccountGetter = createSelector(
+  [selectEditedLoansById, selectCollectedLoansById],
+  (editedById, collectedById) =>
+    (id: string): LoanAccount | undefined =>
+      collectedById.get(id) ?? editedById.get(id),
+);
+
+/** Includes deleted loans. Balances count the entries and voids in the outbox. */
+export const selectLoanAccountsById = createSelector(
+  [selectEditedLoansById, selectCollectedLoansById],
+  (editedById, collectedById) =>
+    collectedById.size === 0
+      ? editedById
+      : new Map([...editedById, ...collectedById]),
 );
 
 export const selectLoanAccountsByCustomerId = createSelector(

@@ -3,7 +3,7 @@ import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import type {Schemas} from '../../api/types';
 import type {RootState} from '../../store/createStore';
 import type {OutboxItem, SyncState} from '../../store/outboxItem';
-import {indexById} from '../../utils/records';
+import {indexById, upsertRecords} from '../../utils/records';
 import {createLocalItemsSelector, selectOutboxItems} from '../outbox/selectors';
 import {selectCache} from './cacheSelectors';
 
@@ -32,44 +32,76 @@ const applyVoid = weakMapMemoize(
   }),
 );
 
-/** Merges by id, so a record that is both pulled and in the outbox counts once. Oldest first. */
-function mergeRecords<Payload extends {recordedAt: string}>(
+const indexCachedRecords = weakMapMemoize(indexById);
+
+/** Returns the records that the outbox adds or voids. One that is both pulled and in the outbox is not added again. */
+function indexLocalRecords<Payload>(
+  cachedRecords: (Payload & RecordFields)[],
+  items: RecordItem<Payload>[],
+  voidItems: OutboxItem<'void'>[],
+): Map<string, Payload & RecordFields> {
+  const cachedById = indexCachedRecords(cachedRecords);
+  const localById = indexById<Payload & RecordFields>(
+    items
+      .filter(item => !cachedById.has(item.entityId))
+      .map(item => addRecordId(item.payload, item.entityId)),
+  );
+  for (const {entityId, payload} of voidItems) {
+    const record = localById.get(entityId) ?? cachedById.get(entityId);
+    if (record && !record.voidedAt) {
+      localById.set(entityId, applyVoid(record, payload));
+    }
+  }
+  return localById;
+}
+
+function mergeRecords<Payload>(
   cachedRecords: (Payload & RecordFields)[],
   items: RecordItem<Payload>[],
   voidItems: OutboxItem<'void'>[],
 ): (Payload & RecordFields)[] {
-  const localRecords = items.map(item =>
-    addRecordId(item.payload, item.entityId),
-  );
-  const recordsById = indexById<Payload & RecordFields>([
-    ...localRecords,
-    ...cachedRecords,
-  ]);
-  for (const {entityId, payload} of voidItems) {
-    const record = recordsById.get(entityId);
-    if (record && !record.voidedAt) {
-      recordsById.set(entityId, applyVoid(record, payload));
-    }
-  }
-  return [...recordsById.values()].sort(
-    (first, second) =>
-      Date.parse(first.recordedAt) - Date.parse(second.recordedAt),
-  );
+  const localById = indexLocalRecords(cachedRecords, items, voidItems);
+  return upsertRecords(cachedRecords, [...localById.values()]);
 }
 
+/** Oldest first. */
+export function listSessionRecords<
+  Item extends {daySessionId: string; recordedAt: string},
+>(records: Item[], daySessionId: string): Item[] {
+  return records
+    .filter(record => record.daySessionId === daySessionId)
+    .map(record => ({record, timeMs: Date.parse(record.recordedAt)}))
+    .sort((first, second) => first.timeMs - second.timeMs)
+    .map(({record}) => record);
+}
+
+const selectEntryItems = createLocalItemsSelector('entry');
 const selectVoidItems = createLocalItemsSelector('void');
 
-export const selectCachedEntries = (state: RootState): Schemas['Entry'][] =>
+const selectCachedEntries = (state: RootState): Schemas['Entry'][] =>
   selectCache(state).entries;
+
+export const selectCachedEntriesById = (
+  state: RootState,
+): Map<string, Schemas['Entry']> =>
+  indexCachedRecords(selectCachedEntries(state));
+
+export const selectLocalEntriesById = createSelector(
+  [selectCachedEntries, selectEntryItems, selectVoidItems],
+  indexLocalRecords<Schemas['EntryInput']>,
+);
 
 /** The signed-in staff member's own entries of their unapproved and latest sessions, voided ones included. */
 export const selectEntries = createSelector(
-  [selectCachedEntries, createLocalItemsSelector('entry'), selectVoidItems],
+  [selectCachedEntries, selectEntryItems, selectVoidItems],
   mergeRecords<Schemas['EntryInput']>,
 );
 
-export const selectEntriesById = createSelector([selectEntries], entries =>
-  indexById(entries),
+export const selectEntryGetter = createSelector(
+  [selectLocalEntriesById, selectCachedEntriesById],
+  (localById, cachedById) =>
+    (id: string): Entry | undefined =>
+      localById.get(id) ?? cachedById.get(id),
 );
 
 export const selectExpenses = createSelector(

@@ -20,8 +20,8 @@ import {
   selectLines,
   selectLinesById,
 } from '../records/lineSelectors';
-import {selectLoanAccountsById} from '../records/loanSelectors';
-import {selectEntriesById} from '../records/moneyRecordSelectors';
+import {selectLoanAccountGetter} from '../records/loanSelectors';
+import {selectEntryGetter} from '../records/moneyRecordSelectors';
 import {selectBusinessDate} from '../sync/selectors';
 import {isVisitNeeded, type RouteStop} from './routeStop';
 import {selectSessionEntries, selectStopGetter} from './stopSelectors';
@@ -53,12 +53,12 @@ const selectVisitedCustomers = createSelector(
   [
     (state: RootState) =>
       selectSessionEntries(state, selectTodaySessionId(state)),
-    selectLoanAccountsById,
+    selectLoanAccountGetter,
     selectCustomersById,
   ],
-  (entries, loansById, customersById) =>
+  (entries, getLoan, customersById) =>
     entries.flatMap(entry => {
-      const loan = loansById.get(entry.loanAccountId);
+      const loan = getLoan(entry.loanAccountId);
       return (loan && customersById.get(loan.customerId)) ?? [];
     }),
 );
@@ -142,14 +142,14 @@ export const selectSyncStatesByCustomerId = createSelector(
   [
     selectPendingItems,
     selectFailedItems,
-    selectEntriesById,
-    selectLoanAccountsById,
+    selectEntryGetter,
+    selectLoanAccountGetter,
   ],
-  (pendingItems, failedItems, entriesById, loansById) => {
+  (pendingItems, failedItems, getEntry, getLoan) => {
     const syncStates = new Map<string, SyncState>();
     for (const item of [...pendingItems, ...failedItems]) {
-      const entry = entriesById.get(item.entityId);
-      const loan = entry && loansById.get(entry.loanAccountId);
+      const entry = getEntry(item.entityId);
+      const loan = entry && getLoan(entry.loanAccountId);
       if (loan) {
         syncStates.set(loan.customerId, item.syncState);
       }

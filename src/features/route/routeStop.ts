@@ -52,12 +52,13 @@ export const isVisitNeeded = (loan: RouteLoan): boolean =>
   loan.status === 'pending' && loan.targetAmount + loan.overdueAmount > 0;
 
 // Both builders are memoized on each argument, so a save rebuilds one loan and one stop.
+// Shared arguments come first, because the memo allocates a map for each distinct prefix.
 
 export const buildRouteLoan = weakMapMemoize(
   (
-    account: Schemas['LoanAccount'],
     holidayDates: string[],
     date: string,
+    account: Schemas['LoanAccount'],
     ...ownEntries: DayEntry[]
   ): RouteLoan | null => {
     // Only the caller's own recent entries have an id.

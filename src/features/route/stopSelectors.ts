@@ -4,8 +4,15 @@ import type {Schemas} from '../../api/types';
 import type {RootState} from '../../store/createStore';
 import {selectBusiness} from '../records/cacheSelectors';
 import {selectCustomersById} from '../records/customerSelectors';
-import {selectLoanAccountsById} from '../records/loanSelectors';
-import {selectEntries} from '../records/moneyRecordSelectors';
+import {
+  selectEditedLoansById,
+  selectLoanAccountGetter,
+} from '../records/loanSelectors';
+import {
+  type Entry,
+  listSessionRecords,
+  selectEntries,
+} from '../records/moneyRecordSelectors';
 import {buildRouteLoan, buildRouteStop, type RouteStop} from './routeStop';
 
 const getSessionIdArgument = (_state: RootState, id: string): string => id;
@@ -13,24 +20,25 @@ const getSessionIdArgument = (_state: RootState, id: string): string => id;
 /** Oldest first, voided ones included. */
 export const selectSessionEntries = createSelector(
   [selectEntries, getSessionIdArgument],
-  (entries, daySessionId) =>
-    entries.filter(entry => entry.daySessionId === daySessionId),
+  listSessionRecords<Entry>,
+);
+
+const selectEditedLoansByCustomerId = createSelector(
+  [selectEditedLoansById],
+  loansById => groupBy(loansById.values(), loan => loan.customerId),
 );
 
 /** Selects a function, so that a screen that needs one customer does not build the whole route. */
 export const selectStopGetter = createSelector(
   [
-    selectLoanAccountsById,
+    selectEditedLoansByCustomerId,
+    selectLoanAccountGetter,
     selectSessionEntries,
     (state: RootState) => selectBusiness(state).holidayDates,
     getSessionIdArgument,
   ],
-  (loansById, entries, holidayDates, daySessionId) => {
+  (loansByCustomerId, getLoan, entries, holidayDates, daySessionId) => {
     const {date} = parseDaySessionId(daySessionId);
-    const loansByCustomerId = groupBy(
-      loansById.values(),
-      loan => loan.customerId,
-    );
     const entriesByLoanId = groupBy(
       excludeVoided(entries),
       entry => entry.loanAccountId,
@@ -38,7 +46,14 @@ export const selectStopGetter = createSelector(
     return (customer: Schemas['Customer']): RouteStop | null => {
       const loans = (loansByCustomerId.get(customer.id) ?? []).flatMap(loan => {
         const loanEntries = entriesByLoanId.get(loan.id) ?? [];
-        return buildRouteLoan(loan, holidayDates, date, ...loanEntries) ?? [];
+        return (
+          buildRouteLoan(
+            holidayDates,
+            date,
+            getLoan(loan.id) ?? loan,
+            ...loanEntries,
+          ) ?? []
+        );
       });
       return buildRouteStop(customer, ...loans);
     };

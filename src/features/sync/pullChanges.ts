@@ -2,7 +2,12 @@ import {shallowEqual} from 'react-redux';
 import {AppError} from '../../api/errors';
 import {readResponse} from '../../api/readResponse';
 import type {Schemas} from '../../api/types';
-import {type Cache, COLLECTION_NAMES, type Inclusion} from '../../store/cache';
+import {
+  type Cache,
+  COLLECTION_NAMES,
+  combineCollections,
+  type Inclusion,
+} from '../../store/cache';
 import {replaceCache} from '../../store/cacheSlice';
 import type {AppThunk, RootState} from '../../store/createStore';
 import {updateSyncStatus} from '../../store/syncSlice';
@@ -42,15 +47,7 @@ function mergePull(
     business,
     lastReceiptSequence:
       pull.lastReceiptSequence ?? base?.lastReceiptSequence ?? 0,
-    staff: upsertRecords(base?.staff, pull.staff),
-    lines: upsertRecords(base?.lines, pull.lines),
-    assignments: upsertRecords(base?.assignments, pull.assignments),
-    customers: upsertRecords(base?.customers, pull.customers),
-    loanAccounts: upsertRecords(base?.loanAccounts, pull.loanAccounts),
-    daySessions: upsertRecords(base?.daySessions, pull.daySessions),
-    entries: upsertRecords(base?.entries, pull.entries),
-    expenses: upsertRecords(base?.expenses, pull.expenses),
-    cashMovements: upsertRecords(base?.cashMovements, pull.cashMovements),
+    ...combineCollections(base, pull, upsertRecords),
   };
 }
 
@@ -100,7 +97,7 @@ export const pullChanges =
     const cache = mergePull(previousCache, pull, inclusion);
     // When only the cursor advanced, the stored one is still valid.
     if (hasRecords(pull) || inclusion !== previousCache?.inclusion) {
-      storage.cache.write(cache);
+      storage.cache.write(cache, {isReplacement: Boolean(pull.isFullSnapshot)});
     }
     dispatch(replaceCache(cache));
     dispatch(

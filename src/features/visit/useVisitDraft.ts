@@ -1,7 +1,7 @@
 import type {RootState} from '../../store/createStore';
 import type {Draft} from '../forms/useDraft';
 import {useResumableDraft} from '../forms/useResumableDraft';
-import {selectEntriesById} from '../records/moneyRecordSelectors';
+import {selectEntryGetter} from '../records/moneyRecordSelectors';
 import {selectRouteStop} from '../route/stopSelectors';
 import {selectBusinessDate} from '../sync/selectors';
 import {selectIsDayEditable} from './selectors';
@@ -22,7 +22,7 @@ function isDraftResumable(state: RootState, draft: VisitDraft): boolean {
   return (
     draft.savedDate === selectBusinessDate(state) &&
     selectIsDayEditable(state, draft.daySessionId) &&
-    !selectEntriesById(state).has(draft.entryId) &&
+    !selectEntryGetter(state)(draft.entryId) &&
     Boolean(stop?.loans.some(({account}) => account.id === draft.loanAccountId))
   );
 }

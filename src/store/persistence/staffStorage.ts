@@ -1,18 +1,15 @@
 import {AppError} from '../../api/errors';
 import type {KeyValueStore, StorageService} from '../../services/storage';
-import type {Cache} from '../cache';
 import type {OutboxItem} from '../outboxItem';
 import type {ServerContact} from '../syncSlice';
-import {decodeStoredValue, encodeStoredValue} from './storedValue';
+import {type CacheStorage, createCacheStorage} from './cacheStorage';
+import {
+  decodeStoredValue,
+  encodeStoredValue,
+  type StorageSlot,
+} from './storedValue';
 
 const ITEM_KEY_PREFIX = 'item.';
-
-/** One stored value. `write` throws `storage_full` when the value was not stored. */
-export type StorageSlot<Value> = {
-  read(): Value | null;
-  write(value: Value): void;
-  remove(): void;
-};
 
 /** The two key-value stores of one staff member: the outbox outlives a sign-out, the cache does not. */
 export type StaffStorage = {
@@ -21,7 +18,7 @@ export type StaffStorage = {
   serverEpoch: StorageSlot<string>;
   /** By photo key, the date on which a photo was first found to belong to no record. */
   unusedPhotoDates: StorageSlot<Record<string, string>>;
-  cache: StorageSlot<Cache>;
+  cache: CacheStorage;
   contact: StorageSlot<ServerContact>;
   /** For a form's draft or a screen's preference. */
   getUiSlot<Value>(name: string): StorageSlot<Value>;
@@ -74,7 +71,10 @@ export function openStaffStorage(
       createSlot(outboxStore, `${ITEM_KEY_PREFIX}${sequence}`),
     serverEpoch: createSlot(outboxStore, 'serverEpoch'),
     unusedPhotoDates: createSlot(outboxStore, 'unusedPhotoDates'),
-    cache: createSlot(cacheStore, 'records'),
+    cache: createCacheStorage(
+      createSlot(cacheStore, 'records'),
+      createSlot(cacheStore, 'delta'),
+    ),
     contact: createSlot(cacheStore, 'contact'),
     getUiSlot: name => createSlot(cacheStore, `ui.${name}`),
     clearCache: () => cacheStore.clearAll(),

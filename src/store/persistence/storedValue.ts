@@ -3,6 +3,13 @@ const SCHEMA_VERSION = 1;
 
 type StoredValue<Value> = {schemaVersion: number; value: Value};
 
+/** One stored value. `write` throws `storage_full` when the value was not stored. */
+export type StorageSlot<Value> = {
+  read(): Value | null;
+  write(value: Value): void;
+  remove(): void;
+};
+
 export function encodeStoredValue(value: unknown): string {
   return JSON.stringify({schemaVersion: SCHEMA_VERSION, value});
 }
