@@ -8,7 +8,7 @@ import {DeleteCustomerButton} from '../../components/Manager/customers/DeleteCus
 import {DuplicateWarning} from '../../components/Manager/customers/DuplicateWarning';
 import {LinePositionFields} from '../../components/Manager/customers/LinePositionFields';
 import {PinField} from '../../components/Manager/customers/PinField';
-import {SaveButton} from '../../components/Manager/edits/SaveButton';
+import {SaveButton} from '../../components/common/SaveButton';
 import {useSaveChange} from '../../components/Manager/edits/useSaveChange';
 import {
   DiscardDialog,

@@ -4,7 +4,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DeleteRecordButton} from '../../components/Manager/edits/DeleteRecordButton';
 import {RefusedEditBanner} from '../../components/Manager/edits/RefusedEditBanner';
-import {SaveButton} from '../../components/Manager/edits/SaveButton';
+import {SaveButton} from '../../components/common/SaveButton';
 import {LineDefaultsFields} from '../../components/Manager/lines/LineDefaultsFields';
 import {LineNameFields} from '../../components/Manager/lines/LineNameFields';
 import {useLineForm} from '../../components/Manager/lines/useLineForm';

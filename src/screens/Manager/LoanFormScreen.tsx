@@ -1,7 +1,7 @@
 import {FormikProvider, useFormik} from 'formik';
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SaveButton} from '../../components/Manager/edits/SaveButton';
+import {SaveButton} from '../../components/common/SaveButton';
 import {useSaveChange} from '../../components/Manager/edits/useSaveChange';
 import {AccountNumberField} from '../../components/Manager/loans/AccountNumberField';
 import {DeleteLoanButton} from '../../components/Manager/loans/DeleteLoanButton';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {BusinessDefaultsFields} from '../../components/common/BusinessDefaultsFields';
 import {OfflineBanner} from '../../components/Settings/OfflineBanner';
-import {SaveButton} from '../../components/Settings/SaveButton';
+import {SaveButton} from '../../components/common/SaveButton';
 import {useBusinessForm} from '../../components/Settings/useBusinessForm';
 import {
   DiscardDialog,

@@ -8,7 +8,7 @@ import {array, number, object} from 'yup';
 import {ClosedWeekdayFields} from '../../components/Settings/holidays/ClosedWeekdayFields';
 import {HolidayRow} from '../../components/Settings/holidays/HolidayRow';
 import {OfflineBanner} from '../../components/Settings/OfflineBanner';
-import {SaveButton} from '../../components/Settings/SaveButton';
+import {SaveButton} from '../../components/common/SaveButton';
 import {useBusinessForm} from '../../components/Settings/useBusinessForm';
 import {
   Button,

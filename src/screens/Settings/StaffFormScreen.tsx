@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {getErrorCode} from '../../api/errors';
 import type {Schemas} from '../../api/types';
 import {OfflineBanner} from '../../components/Settings/OfflineBanner';
-import {SaveButton} from '../../components/Settings/SaveButton';
+import {SaveButton} from '../../components/common/SaveButton';
 import {InvitationSheet} from '../../components/Settings/staff/InvitationSheet';
 import {StaffActions} from '../../components/Settings/staff/StaffActions';
 import {

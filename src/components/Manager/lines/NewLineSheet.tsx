@@ -2,7 +2,7 @@ import {FormikProvider} from 'formik';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BottomSheet} from '../../ui';
-import {SaveButton} from '../edits/SaveButton';
+import {SaveButton} from '../../common/SaveButton';
 import {LineNameFields} from './LineNameFields';
 import {useLineForm} from './useLineForm';
 

@@ -25,7 +25,7 @@ import {
   SegmentedControl,
   showToast,
 } from '../../ui';
-import {SaveButton} from '../edits/SaveButton';
+import {SaveButton} from '../../common/SaveButton';
 
 type Props = {
   outstanding: number;

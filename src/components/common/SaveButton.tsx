@@ -4,15 +4,16 @@ import type {FC} from 'react';
 import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
 import {Button} from '../ui';
 
-/** Submits the surrounding Formik form, or says why the app is read-only. */
+/** Submits the enclosing Formik form, unless the app is read-only. */
 export const SaveButton: FC<{label: string}> = ({label}) => {
   const {isSubmitting, submitForm} = useFormikContext();
+  const readOnlyReason = useReadOnlyReason();
   return (
     <Button
       icon={Check}
       label={label}
       isLoading={isSubmitting}
-      disabledReason={useReadOnlyReason()}
+      disabledReason={readOnlyReason}
       onPress={submitForm}
     />
   );
