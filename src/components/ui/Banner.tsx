@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: -spacing.md,
     marginTop: -spacing.sm,
+    paddingVertical: spacing.md,
   },
   actionLabel: {textDecorationLine: 'underline'},
 });
