@@ -4,9 +4,11 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   selectFailedRecordCount,
+  selectNotDueCount,
   selectUnvisitedCount,
 } from '../../../features/day/closeSelectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {useFocusedSelector} from '../../../hooks/useFocusedSelector';
 import {useAppSelector} from '../../../store/hooks';
 import {ListCard, ListRow} from '../../ui';
 
@@ -17,6 +19,7 @@ export const CloseWarnings: FC<{daySessionId: string}> = ({daySessionId}) => {
   const unvisitedCount = useAppSelector(
     state => selectUnvisitedCount(state, daySessionId) ?? 0,
   );
+  const notDueCount = useFocusedSelector(selectNotDueCount);
   const failedCount = useAppSelector(state =>
     selectFailedRecordCount(state, daySessionId),
   );
@@ -37,9 +40,13 @@ export const CloseWarnings: FC<{daySessionId: string}> = ({daySessionId}) => {
       {unvisitedCount > 0 && (
         <ListRow
           icon={Users}
-          tone="warning"
+          tone={unvisitedCount > notDueCount ? 'warning' : 'neutral'}
           title={t('day.unvisited', {count: unvisitedCount})}
-          subtitle={t('day.unvisitedHint')}
+          subtitle={
+            notDueCount > 0
+              ? t('day.unvisitedNotDue', {notDueCount})
+              : t('day.unvisitedHint')
+          }
           onPress={() => navigation.navigate('AgentTabs', {screen: 'Route'})}
         />
       )}

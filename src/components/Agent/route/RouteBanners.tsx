@@ -9,6 +9,7 @@ import {DAY_STATUS_STYLES} from '../../common/recordStyles';
 import {StatusBanners} from '../../common/StatusBanners';
 import {Banner} from '../../ui';
 import {OpenDaySheet} from '../OpenDaySheet';
+import {RouteFinishedBanner} from '../RouteFinishedBanner';
 
 export const RouteBanners: FC<{onCloseDay: () => void}> = ({onCloseDay}) => {
   const {t} = useTranslation();
@@ -36,10 +37,7 @@ export const RouteBanners: FC<{onCloseDay: () => void}> = ({onCloseDay}) => {
         <Banner icon={icon} message={t(`visit.dayClosed.${status}`)} />
       )}
       {status === 'open' && isRouteFinished && (
-        <Banner
-          tone="success"
-          title={t('route.finishedTitle')}
-          message={t('route.finishedMessage')}
+        <RouteFinishedBanner
           action={{label: t('route.closeDay'), onPress: onCloseDay}}
         />
       )}

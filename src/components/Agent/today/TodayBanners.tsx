@@ -16,6 +16,7 @@ import {translateReason} from '../../../locales/translateReason';
 import {useAppSelector} from '../../../store/hooks';
 import {DAY_STATUS_STYLES} from '../../common/recordStyles';
 import {Banner} from '../../ui';
+import {RouteFinishedBanner} from '../RouteFinishedBanner';
 
 type Props = {
   overview: TodayOverview;
@@ -60,13 +61,7 @@ export const TodayBanners: FC<Props> = ({
       {status === 'approved' && (
         <Banner tone="success" message={t('today.approved')} />
       )}
-      {status === 'open' && isRouteFinished && (
-        <Banner
-          tone="success"
-          title={t('route.finishedTitle')}
-          message={t('route.finishedMessage')}
-        />
-      )}
+      {status === 'open' && isRouteFinished && <RouteFinishedBanner />}
       {unclosedSessions.map(({id, date, rejectReason}) => (
         <Banner
           key={id}
