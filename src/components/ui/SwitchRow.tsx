@@ -1,8 +1,8 @@
 import type {LucideIcon} from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, sizes, spacing, type Tone} from '../../theme';
+import {Switch} from 'react-native-paper';
+import {spacing, type Tone} from '../../theme';
 import {Column} from './Column';
 import {ListRow} from './ListRow';
 import {Touchable} from './Touchable';
@@ -38,35 +38,13 @@ export const SwitchRow: FC<Props> = ({
     <Column isFlexible>
       <ListRow title={label} subtitle={description} icon={icon} tone={tone} />
     </Column>
-    <View
-      style={[
-        styles.track,
-        isOn && styles.trackOn,
-        isDisabled && styles.disabled,
-      ]}>
-      <View style={styles.thumb}>
-        {isOn && <Check color={colors.text} size={sizes.iconSmall} />}
-      </View>
+    <View aria-hidden style={styles.indicator}>
+      <Switch value={isOn} disabled={isDisabled} />
     </View>
   </Touchable>
 );
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  track: {
-    width: 50,
-    padding: 3,
-    borderRadius: radii.pill,
-    backgroundColor: colors.inputBorder,
-  },
-  trackOn: {alignItems: 'flex-end', backgroundColor: colors.brand},
-  thumb: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
-  disabled: {opacity: 0.4},
+  indicator: {pointerEvents: 'none'},
 });
