@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import type {Schemas} from '../../api/types';
 import {buildSearchText, createSearchMatcher} from '../../utils/search';
 
@@ -11,18 +12,25 @@ export type CustomerSearch = {
   indexNext(count: number): boolean;
 };
 
+// Memoized, because each pull that changes a balance starts a new search.
+const getSearchText = weakMapMemoize(
+  ({name, phone}: Customer, ...accountNumbers: (string | null)[]) =>
+    buildSearchText([name, phone, ...accountNumbers]),
+);
+
 /** Normalizing text costs far more than matching it, so each search text is built once, on demand. */
 export function createCustomerSearch(
   customers: readonly Customer[],
   loansByCustomerId: LoansByCustomerId,
 ): CustomerSearch {
   const searchTexts: string[] = [];
-  const buildCustomerText = ({id, name, phone}: Customer): string =>
-    buildSearchText([
-      name,
-      phone,
-      ...(loansByCustomerId.get(id) ?? []).map(loan => loan.accountNumber),
-    ]);
+  const buildCustomerText = (customer: Customer): string =>
+    getSearchText(
+      customer,
+      ...(loansByCustomerId.get(customer.id) ?? []).map(
+        loan => loan.accountNumber,
+      ),
+    );
 
   return {
     findMatches(query, limit) {

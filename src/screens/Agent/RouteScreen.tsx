@@ -136,7 +136,8 @@ export const RouteScreen: FC<AgentTabProps<'Route'>> = ({navigation}) => {
             filter={filter}
             query={query}
             nextCustomerId={nextCustomerId}
-            header={listHeader}
+            // The keyboard leaves little room for search results.
+            header={query ? null : listHeader}
             renderStop={renderStop}
           />
         </Column>

@@ -1,7 +1,7 @@
 import {formatCount} from '@dinavaravu/domain';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
-import {type FC, useMemo} from 'react';
+import {type FC, memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   countStops,
@@ -21,6 +21,8 @@ type Props = {
   onChangeFilter: (filter: RouteFilter) => void;
   onToggleMap: () => void;
 };
+
+const FilterChips = memo(ChipRow<RouteFilter>);
 
 export const RouteHeader: FC<Props> = ({
   route,
@@ -67,7 +69,7 @@ export const RouteHeader: FC<Props> = ({
         value={query}
         onChangeText={onChangeQuery}
       />
-      <ChipRow
+      <FilterChips
         label={t('route.filterLabel')}
         options={options}
         value={filter}

@@ -1,7 +1,7 @@
 import type {FlashListRef, ListRenderItem} from '@shopify/flash-list';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import {
-  type FC,
+  memo,
   type ReactElement,
   useCallback,
   useEffect,
@@ -24,7 +24,7 @@ type Props = {
   filter: RouteFilter;
   query: string;
   nextCustomerId?: string;
-  header: ReactElement;
+  header: ReactElement | null;
   renderStop: (stop: RouteStop) => ReactElement;
 };
 
@@ -36,74 +36,68 @@ const getItemType = (item: RouteItem): string =>
   isRouteStop(item) ? 'stop' : 'line';
 
 /** Opens at the next stop, and returns to the top when the filter or the query changes. */
-export const RouteList: FC<Props> = ({
-  items,
-  filter,
-  query,
-  nextCustomerId,
-  header,
-  renderStop,
-}) => {
-  const {t} = useTranslation();
-  const refreshProps = useSyncRefresh();
-  const listRef = useRef<FlashListRef<RouteItem>>(null);
+export const RouteList = memo<Props>(
+  ({items, filter, query, nextCustomerId, header, renderStop}) => {
+    const {t} = useTranslation();
+    const refreshProps = useSyncRefresh();
+    const listRef = useRef<FlashListRef<RouteItem>>(null);
 
-  const shownCriteria = useRef({filter, query});
-  const [initialScrollIndex] = useState(() => {
-    const nextIndex = items.findIndex(
-      item => getItemKey(item) === nextCustomerId,
+    const shownCriteria = useRef({filter, query});
+    const [initialScrollIndex] = useState(() => {
+      const nextIndex = items.findIndex(
+        item => getItemKey(item) === nextCustomerId,
+      );
+      return nextIndex > FIRST_SCREEN_ITEM_COUNT ? nextIndex - 1 : undefined;
+    });
+
+    useEffect(() => {
+      if (!shallowEqual(shownCriteria.current, {filter, query})) {
+        shownCriteria.current = {filter, query};
+        listRef.current?.scrollToOffset({offset: 0, animated: false});
+      }
+    }, [filter, query]);
+
+    const renderItem = useCallback<ListRenderItem<RouteItem>>(
+      ({item}) =>
+        isRouteStop(item) ? (
+          renderStop(item)
+        ) : (
+          <SectionHeader
+            variant="label"
+            title={item.line.name}
+            caption={t('route.lineProgress', {
+              visited: item.visitedCount,
+              total: item.stops.length,
+            })}
+          />
+        ),
+      [renderStop, t],
     );
-    return nextIndex > FIRST_SCREEN_ITEM_COUNT ? nextIndex - 1 : undefined;
-  });
 
-  useEffect(() => {
-    if (!shallowEqual(shownCriteria.current, {filter, query})) {
-      shownCriteria.current = {filter, query};
-      listRef.current?.scrollToOffset({offset: 0, animated: false});
-    }
-  }, [filter, query]);
-
-  const renderItem = useCallback<ListRenderItem<RouteItem>>(
-    ({item}) =>
-      isRouteStop(item) ? (
-        renderStop(item)
+    const emptyState =
+      query || filter === 'all' ? (
+        <NoResultsState />
       ) : (
-        <SectionHeader
-          variant="label"
-          title={item.line.name}
-          caption={t('route.lineProgress', {
-            visited: item.visitedCount,
-            total: item.stops.length,
-          })}
+        <EmptyState
+          isCompact
+          icon={ListChecks}
+          title={t(`route.emptyFilter.${filter}`)}
+          message={t('route.emptyFilterMessage')}
         />
-      ),
-    [renderStop, t],
-  );
+      );
 
-  const emptyState =
-    query || filter === 'all' ? (
-      <NoResultsState />
-    ) : (
-      <EmptyState
-        isCompact
-        icon={ListChecks}
-        title={t(`route.emptyFilter.${filter}`)}
-        message={t('route.emptyFilterMessage')}
+    return (
+      <ScreenList
+        {...refreshProps}
+        ref={listRef}
+        data={items}
+        initialScrollIndex={initialScrollIndex}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
       />
     );
-
-  return (
-    <ScreenList
-      {...refreshProps}
-      ref={listRef}
-      data={items}
-      initialScrollIndex={initialScrollIndex}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      renderItem={renderItem}
-      // The keyboard leaves little room for search results.
-      ListHeaderComponent={query ? null : header}
-      ListEmptyComponent={emptyState}
-    />
-  );
-};
+  },
+);

@@ -1,4 +1,4 @@
-import {getCoordinates} from '@dinavaravu/domain';
+import {formatCount, getCoordinates} from '@dinavaravu/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import {type FC, type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,6 +17,9 @@ import {Badge} from '../../ui';
 
 /** The map opens on this many stops to each side, because a whole route's pins cover each other. */
 const NEARBY_STOP_COUNT = 6;
+
+/** Each pin is a native view with a bitmap of its own. */
+const MAX_MAPPED_STOP_COUNT = 300;
 
 const PIN_COLORS = {
   selected: {backgroundColor: colors.brand, labelColor: colors.text},
@@ -47,9 +50,16 @@ export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
   const selectedStop =
     stops.find(({customer}) => customer.id === pressedId) ?? stops[startIndex];
 
+  const mappedStops = useMemo(() => {
+    const endIndex = Math.max(
+      startIndex + MAX_MAPPED_STOP_COUNT / 2,
+      MAX_MAPPED_STOP_COUNT,
+    );
+    return stops.slice(0, endIndex).slice(-MAX_MAPPED_STOP_COUNT);
+  }, [stops, startIndex]);
   const markers = useMemo(
     () =>
-      stops.flatMap((stop): MapMarker | [] => {
+      mappedStops.flatMap((stop): MapMarker | [] => {
         const {customer, status} = stop;
         const coordinates = getCoordinates(customer);
         return coordinates
@@ -63,7 +73,7 @@ export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
             }
           : [];
       }),
-    [stops, selectedStop, routeNumbersById, t],
+    [mappedStops, selectedStop, routeNumbersById, t],
   );
   const nearbyPositions = stops
     .slice(
@@ -71,7 +81,7 @@ export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
       startIndex + NEARBY_STOP_COUNT + 1,
     )
     .flatMap(({customer}) => getCoordinates(customer) ?? []);
-  const unpinnedCount = stops.length - markers.length;
+  const unpinnedCount = mappedStops.length - markers.length;
 
   return (
     <View style={styles.container}>
@@ -86,15 +96,28 @@ export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
           onMarkerPress={setPressedId}
         />
       </View>
-      {unpinnedCount > 0 && (
-        <View style={styles.notice}>
-          <Badge
-            tone="plain"
-            icon={MapPinOff}
-            label={t('route.unpinned', {count: unpinnedCount})}
-          />
-        </View>
-      )}
+      <View style={styles.notices}>
+        {mappedStops.length < stops.length && (
+          <View style={styles.notice}>
+            <Badge
+              tone="plain"
+              label={t('route.mapLimit', {
+                shown: formatCount(mappedStops.length),
+                total: formatCount(stops.length),
+              })}
+            />
+          </View>
+        )}
+        {unpinnedCount > 0 && (
+          <View style={styles.notice}>
+            <Badge
+              tone="plain"
+              icon={MapPinOff}
+              label={t('route.unpinned', {count: unpinnedCount})}
+            />
+          </View>
+        )}
+      </View>
       {selectedStop && (
         <View style={styles.card}>{renderStop(selectedStop)}</View>
       )}
@@ -106,14 +129,15 @@ const styles = StyleSheet.create({
   container: {flex: 1},
   // The map continues under the rounded corners of the header.
   map: {flex: 1, marginTop: -radii.sheet},
-  notice: {
+  notices: {
     position: 'absolute',
     top: spacing.md,
     alignSelf: 'center',
     maxWidth: '90%',
-    borderRadius: radii.card,
-    boxShadow: shadows.header,
+    alignItems: 'center',
+    gap: spacing.xs,
   },
+  notice: {borderRadius: radii.card, boxShadow: shadows.header},
   // Below the map, not over it: Google's terms forbid covering its logo.
   card: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.md},
 });

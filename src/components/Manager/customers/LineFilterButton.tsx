@@ -1,5 +1,5 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import {type FC, useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectCustomersByLineId} from '../../../features/records/customerSelectors';
 import {selectLines} from '../../../features/records/lineSelectors';
@@ -13,7 +13,7 @@ type Props = {
 
 const ALL_LINES = 'all';
 
-export const LineFilterButton: FC<Props> = ({lineId, onChange}) => {
+export const LineFilterButton = memo<Props>(({lineId, onChange}) => {
   const {t} = useTranslation();
   const lines = useAppSelector(selectLines);
   const customersByLineId = useAppSelector(selectCustomersByLineId);
@@ -46,4 +46,4 @@ export const LineFilterButton: FC<Props> = ({lineId, onChange}) => {
       />
     </>
   );
-};
+});

@@ -1,16 +1,17 @@
 import {buildDaySessionId} from '@dinavaravu/domain';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MapIcon from 'lucide-react-native/icons/map';
-import type {FC} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {Button, Column, EmptyState, SectionHeader} from '../../ui';
 import {AgentCard} from './AgentCard';
 
-export const AgentList: FC<{dashboard: Schemas['Dashboard']}> = ({
-  dashboard: {agents, date, serverTime},
-}) => {
+type Props = {dashboard: Schemas['Dashboard']};
+
+export const AgentList = memo<Props>(({dashboard}) => {
+  const {agents, date, serverTime} = dashboard;
   const {t} = useTranslation();
   const {navigate} = useAppNavigation();
   if (agents.length === 0) {
@@ -56,4 +57,4 @@ export const AgentList: FC<{dashboard: Schemas['Dashboard']}> = ({
       </Column>
     </Column>
   );
-};
+});
