@@ -3,7 +3,7 @@ import {setImmediate} from 'node:timers/promises';
 import type {StaffContext} from '../../context';
 import type {UploadedFile} from '../../http/defineRoute';
 import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
-import {runExclusively} from '../../spreadsheets/runExclusively';
+import {runExclusively} from '../../runExclusively';
 import {recordAuditEvent} from '../audit/service';
 import {assertWritable} from '../subscription/service';
 import {

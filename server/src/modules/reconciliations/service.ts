@@ -6,7 +6,7 @@ import {reconciliations, type ReconciliationStatus} from '../../db/schema';
 import {runInTransaction} from '../../db/transaction';
 import type {UploadedFile} from '../../http/defineRoute';
 import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
-import {runExclusively} from '../../spreadsheets/runExclusively';
+import {runExclusively} from '../../runExclusively';
 import {annotateEntry} from '../entries/proofFlags';
 import {assertWritable} from '../subscription/service';
 import {matchEntries, type MatchItem} from './matchEntries';
@@ -84,8 +84,9 @@ export async function reconcileStatement(
   {fileName, content}: UploadedFile,
 ): Promise<Reconciliation> {
   assertWritable(context);
-  const sheets = await runExclusively(() => readSpreadsheet(content));
-  const statement = readStatement(sheets);
+  const statement = await runExclusively(async () =>
+    readStatement(await readSpreadsheet(content)),
+  );
   await setImmediate();
   return runInTransaction(context.db, () =>
     storeResult(context, fileName, statement),

@@ -2,6 +2,7 @@ import {OVERDUE_AGES} from '@dinavaravu/domain';
 import {z} from 'zod';
 import {defineRoute, type Route} from '../../http/defineRoute';
 import {createPageSchema, pageQuerySchema, readPage} from '../../http/paging';
+import {runExclusively} from '../../runExclusively';
 import {readDayBookPage} from './dayBook';
 import {PDF_CONTENT_TYPE} from './formats/pdfDocument';
 import {WORKBOOK_CONTENT_TYPE} from './formats/workbook';
@@ -77,11 +78,16 @@ export const reportRoutes: Route[] = [
     response: [WORKBOOK_CONTENT_TYPE, PDF_CONTENT_TYPE],
     handleRequest({context, params, query}) {
       assertValidFilter(context, query);
-      return writeReportFile(
-        createFileContext(context, query.language),
-        params.fileName,
-        query,
-      );
+      const writeFile = () =>
+        writeReportFile(
+          createFileContext(context, query.language),
+          params.fileName,
+          query,
+        );
+      // Only the day book grows with the number of records.
+      return params.fileName.startsWith('day-book')
+        ? runExclusively(writeFile)
+        : writeFile();
     },
   }),
   defineRoute({
@@ -121,6 +127,8 @@ export const reportRoutes: Route[] = [
     query: openRangeSchema.extend({language: languageSchema}),
     response: [WORKBOOK_CONTENT_TYPE],
     handleRequest: ({context, query}) =>
-      writeBusinessExport(createFileContext(context, query.language), query),
+      runExclusively(() =>
+        writeBusinessExport(createFileContext(context, query.language), query),
+      ),
   }),
 ];

@@ -1,6 +1,9 @@
 let lastTask: Promise<unknown> = Promise.resolve();
 
-/** Runs `task` after the earlier ones have ended. The largest file takes about 100 MB, so files are read one at a time. */
+/**
+ * Runs `task` after the earlier ones have ended. Reading or writing the largest file takes about
+ * 100 MB, so such tasks run one at a time.
+ */
 export function runExclusively<Result>(
   task: () => Promise<Result>,
 ): Promise<Result> {
