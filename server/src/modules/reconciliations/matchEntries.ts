@@ -1,7 +1,7 @@
 import {groupBy, sumAmounts} from '@dinavaravu/domain';
 import type {EntryRow, ReconciliationItemRow} from '../../db/schema';
 import type {Credit, Statement} from './readStatement';
-import {isUtr, toReferenceKey} from './references';
+import {isUpiNarration, isUtr, toReferenceKey} from './references';
 
 const MAX_NARRATION_LENGTH = 120;
 
@@ -113,8 +113,7 @@ export function matchEntries(
       upiMatchStatus === null || upiMatchStatus === 'not_in_statement',
   );
   const unclaimedCredits = credits.filter(
-    credit =>
-      !entriesByCredit.has(credit) && /(?<![a-z])upi/i.test(credit.narration),
+    credit => !entriesByCredit.has(credit) && isUpiNarration(credit.narration),
   );
   const items = [
     ...[...entriesByCredit].flatMap(([credit, group]) =>

@@ -1,119 +1,113 @@
 import {ApiError} from '../../errors';
 import {parseAmountCell} from '../../spreadsheets/parseAmountCell';
-import {parseDateCell} from '../../spreadsheets/parseDateCell';
-import {getCell, type Sheet, type SheetRow} from '../../spreadsheets/sheet';
-import {isUtr, listReferences} from './references';
-import {findStatementColumns, type StatementColumns} from './statementColumns';
+import {getCell, type Sheet} from '../../spreadsheets/sheet';
+import {isUpiNarration, isUtr, listReferences} from './references';
 import {findPeriod, type Period} from './statementPeriod';
+import {
+  createRowError,
+  listTransactions,
+  type Transaction,
+} from './statementRows';
 
-export type Credit = {
+/** `amount` is negative for a debit. */
+type Transfer = {
   date: string;
   amount: number;
   narration: string;
   references: string[];
 };
 
+/** A transfer whose `amount` is positive. */
+export type Credit = Transfer;
+
 export type Statement = Period & {credits: Credit[]};
 
-/** A row and the following rows into which its narration wraps. */
-type Transaction = {date: string; columns: StatementColumns; rows: SheetRow[]};
-
-const DEBIT_MARK_PATTERN = /^(d|dr|db|debit|withdrawal)\.?$/i;
+const DEBIT_MARK_PATTERN = /^(d|dr|db|debit|withdrawal|paid|sent)\.?$/i;
 const DEBIT_AMOUNT_PATTERN = /dr|^\D*[-−(]\D*\d|\d-$/i;
 const CREDIT_MARK_PATTERN = /\(?cr\.?\)?|\+/i;
+const UNSIGNED_AMOUNT_PATTERN = /\d[\d,.]*/;
+const UNPAID_STATUS_PATTERN = /fail|pending|declin|cancel|revers/i;
+/** Excel saves a 12-digit number in a CSV file as `7.00812E+11`. */
+const ROUNDED_REFERENCE_PATTERN = /\dE\+\d\d/;
 
-function createRowError(
-  {rowNumber}: SheetRow,
-  column: string,
-  value: string,
-): ApiError {
-  return new ApiError(
-    'statement_row_invalid',
-    `Row ${rowNumber} has the invalid ${column} "${value}".`,
-    {rowNumber},
-  );
+function findCellText({rows}: Transaction, columnIndex?: number): string {
+  return rows.map(row => getCell(row, columnIndex)).find(Boolean) ?? '';
 }
 
-function hasAmount(row: SheetRow, {amount, debit}: StatementColumns): boolean {
-  return Boolean(getCell(row, amount) || getCell(row, debit));
+/** A debit only serves to detect a reversal, so an unreadable one counts as 0. */
+function parseDebitAmount(text: string): number {
+  return parseAmountCell(UNSIGNED_AMOUNT_PATTERN.exec(text)?.[0] ?? '') ?? 0;
 }
 
-function isContinuation(row: SheetRow, {columns, rows}: Transaction): boolean {
-  return (
-    rows.at(-1)?.rowNumber === row.rowNumber - 1 &&
-    !getCell(row, columns.date) &&
-    !(
-      hasAmount(row, columns) &&
-      rows.some(earlierRow => hasAmount(earlierRow, columns))
-    )
-  );
-}
-
-/** Skips totals and footers. A payment without a readable date would make its entry look missing, so it is refused. */
-function listTransactions(rows: SheetRow[]): Transaction[] {
-  const transactions: Transaction[] = [];
-  let columns: StatementColumns | null = null;
-  for (const row of rows) {
-    const dateText = getCell(row, columns?.date);
-    const date = parseDateCell(dateText);
-    const headerColumns = date ? null : findStatementColumns(row.cells);
-    const previous = transactions.at(-1);
-    if (headerColumns || !columns) {
-      columns = headerColumns;
-    } else if (date) {
-      transactions.push({date, columns, rows: [row]});
-    } else if (previous && isContinuation(row, previous)) {
-      previous.rows.push(row);
-    } else if (
-      hasAmount(row, columns) &&
-      columns.texts.some(index => /upi|\d{12}/i.test(getCell(row, index)))
-    ) {
-      // Some banks write the date only on the first transaction of a day.
-      if (dateText || !previous) {
-        throw createRowError(row, 'date', dateText);
-      }
-      transactions.push({date: previous.date, columns, rows: [row]});
-    }
-  }
-  return transactions;
-}
-
-/** Returns 0 for a debit. */
-function readCreditAmount({columns, rows}: Transaction): number {
-  const row = rows.find(candidate => getCell(candidate, columns.amount));
-  const text = row ? getCell(row, columns.amount) : '';
+function readAmount(transaction: Transaction): number {
+  const {columns, rows} = transaction;
+  const text = findCellText(transaction, columns.amount);
   if (
-    !row ||
     DEBIT_AMOUNT_PATTERN.test(text) ||
-    DEBIT_MARK_PATTERN.test(getCell(row, columns.direction))
+    DEBIT_MARK_PATTERN.test(findCellText(transaction, columns.direction))
   ) {
-    return 0;
+    return -parseDebitAmount(text);
   }
-  const amount = parseAmountCell(text.replace(CREDIT_MARK_PATTERN, '').trim());
-  if (amount === null) {
-    throw createRowError(row, 'amount', text);
+  const creditAmount = text
+    ? parseAmountCell(text.replace(CREDIT_MARK_PATTERN, '').trim())
+    : 0;
+  if (creditAmount === null) {
+    throw createRowError(rows[0], 'amount', text);
   }
-  return amount;
+  return (
+    creditAmount || -parseDebitAmount(findCellText(transaction, columns.debit))
+  );
 }
 
-function readCredit(transaction: Transaction): Credit {
+function readTransfer(transaction: Transaction): Transfer {
   const {date, columns, rows} = transaction;
   const joinTexts = (separator: string): string =>
     columns.texts
       .map(index => rows.map(row => getCell(row, index)).join(separator))
       .join(' ');
+  const amount = readAmount(transaction);
   const narration = joinTexts('').trim();
   // A narration wraps in the middle of the reference or just after it. A fragment is not a reference.
-  const references = new Set([
-    ...listReferences(narration),
-    ...listReferences(joinTexts(' ')).filter(isUtr),
-  ]);
-  return {
-    date,
-    amount: readCreditAmount(transaction),
+  const references = [
+    ...new Set([
+      ...listReferences(narration),
+      ...listReferences(joinTexts(' ')).filter(isUtr),
+    ]),
+  ];
+  const isReferenceLost =
+    ROUNDED_REFERENCE_PATTERN.test(narration) && !references.some(isUtr);
+  if (amount > 0 && isUpiNarration(narration) && isReferenceLost) {
+    throw createRowError(rows[0], 'reference', narration);
+  }
+  return {date, amount, narration, references};
+}
+
+function isPaid(transaction: Transaction): boolean {
+  return !UNPAID_STATUS_PATTERN.test(
+    findCellText(transaction, transaction.columns.status),
+  );
+}
+
+/** A debit and a credit with the same UTR and amount are a payment and its reversal. */
+function listUnreversedCredits(transfers: Transfer[]): Credit[] {
+  const getReversalKey = ({
+    amount,
     narration,
-    references: [...references],
+    references,
+  }: Transfer): string | null => {
+    const utrs = references.filter(isUtr).sort().join();
+    return utrs && isUpiNarration(narration)
+      ? `${utrs} ${Math.abs(amount)}`
+      : null;
   };
+  const reversedKeys = new Set(
+    transfers.filter(({amount}) => amount < 0).map(getReversalKey),
+  );
+  reversedKeys.delete(null);
+  return transfers.filter(
+    transfer =>
+      transfer.amount > 0 && !reversedKeys.has(getReversalKey(transfer)),
+  );
 }
 
 export function readStatement(sheets: Sheet[]): Statement {
@@ -130,6 +124,8 @@ export function readStatement(sheets: Sheet[]): Statement {
   }
   return {
     ...period,
-    credits: transactions.map(readCredit).filter(credit => credit.amount > 0),
+    credits: listUnreversedCredits(
+      transactions.filter(isPaid).map(readTransfer),
+    ),
   };
 }

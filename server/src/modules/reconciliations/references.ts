@@ -11,6 +11,10 @@ export function isUtr(token: string): boolean {
   return /^\d{12}$/.test(token);
 }
 
+export function isUpiNarration(narration: string): boolean {
+  return /(?<![a-z])upi/i.test(narration);
+}
+
 /** A bank may pad a reference with zeros, and Excel drops them. */
 export function toReferenceKey(reference: string): string {
   return reference.replace(/^0+/, '');

@@ -8,6 +8,8 @@ export type StatementColumns = {
   debit?: number;
   /** Marks each amount as Dr or Cr. */
   direction?: number;
+  /** A payment app's statement also lists failed payments. */
+  status?: number;
   /** The narration and reference columns. */
   texts: number[];
 };
@@ -23,6 +25,7 @@ const AMOUNT_PATTERN =
 const DIRECTION_PATTERN =
   /^(drcr|crdr|dc|cd|debitcredit|creditdebit)(indicator|flag)?$/;
 const TYPE_PATTERN = /^(txn|tran|transaction)?type$/;
+const STATUS_PATTERN = /^(txn|tran|transaction|payment)?status$/;
 const TEXT_PATTERN =
   /narration|description|particular|remark|detail|ref|utr|rrn|chq|cheque|(txn|tran|transaction)id/;
 
@@ -52,13 +55,14 @@ export function findStatementColumns(cells: string[]): StatementColumns | null {
   if (amount === undefined || texts.length === 0) {
     return null;
   }
+  const [status] = listIndexes(STATUS_PATTERN);
   if (credit !== undefined) {
-    return {date, amount, texts, debit: listIndexes(DEBIT_PATTERN)[0]};
+    return {date, amount, texts, status, debit: listIndexes(DEBIT_PATTERN)[0]};
   }
   // A second Dr/Cr column belongs to the balance.
   const [direction] = [
     ...listIndexes(DIRECTION_PATTERN),
     ...listIndexes(TYPE_PATTERN),
   ];
-  return {date, amount, texts, direction};
+  return {date, amount, texts, status, direction};
 }
