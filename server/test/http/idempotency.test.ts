@@ -2,6 +2,7 @@ import {expect, test} from 'vitest';
 import {deactivateStaff, lapseSubscription} from '../support/businessEvents';
 import {getBody} from '../support/responses';
 import {createTestBusiness} from '../support/testBusiness';
+import {DAY_MS} from '../support/testServer';
 
 function renameCustomer(client, customer, name, key) {
   return client
@@ -19,6 +20,18 @@ test('a repeated edit does not overwrite a later one', async () => {
   expect((await getBody(head.get(`/customers/${customer.id}`))).name).toBe(
     'Second',
   );
+});
+
+test('a key does not expire', async () => {
+  const {server, head, customer} = await createTestBusiness();
+  const firstResponse = await getBody(
+    renameCustomer(head, customer, 'First', 'key-1'),
+  );
+  server.advanceTime(400 * DAY_MS);
+
+  expect(
+    await getBody(renameCustomer(head, customer, 'First', 'key-1')),
+  ).toEqual(firstResponse);
 });
 
 test('a key belongs to one staff member', async () => {

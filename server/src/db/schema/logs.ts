@@ -56,6 +56,10 @@ export const auditLog = sqliteTable(
   ],
 );
 
+/**
+ * Never pruned: a phone that missed a response retries after any time offline, and a command that
+ * ran again would overwrite later edits.
+ */
 export const idempotencyKeys = sqliteTable(
   'idempotency_keys',
   {
