@@ -155,6 +155,8 @@ test.each(
       ]),
     'a ditto mark': () =>
       buildCsv(CLEAN_ROWS.with(2, CLEAN_ROWS[2].with(0, '"'))),
+    'the ditto word "do"': () =>
+      buildCsv(CLEAN_ROWS.with(2, CLEAN_ROWS[2].with(0, '- do -'))),
     'a sheet for each line': () =>
       buildWorkbook({
         Market: dropLineColumn(MARKET_ROWS),

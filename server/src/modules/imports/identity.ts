@@ -1,4 +1,5 @@
 import {hash} from 'node:crypto';
+import {groupBy} from '@dinavaravu/domain';
 
 /** What identifies a loan, in a file and in the database alike. */
 export type LoanIdentity = {
@@ -21,7 +22,7 @@ export function toNameKey(name: string): string {
 }
 
 /** Excel drops the leading zeros of a number. */
-function toAccountKey(accountNumber: string): string {
+export function toAccountKey(accountNumber: string): string {
   return toNameKey(accountNumber).replace(/^0+/, '');
 }
 
@@ -71,13 +72,10 @@ export function pairLoans<
     stored: Stored[],
     getKey: (loan: LoanIdentity) => string | null,
   ): void {
-    const candidatesByKey = new Map<string | null, Stored[]>();
-    for (const loan of stored.filter(({id}) => !pairedIds.has(id))) {
-      const key = getKey(loan);
-      const candidates = candidatesByKey.get(key) ?? [];
-      candidates.push(loan);
-      candidatesByKey.set(key, candidates);
-    }
+    const candidatesByKey = groupBy(
+      stored.filter(({id}) => !pairedIds.has(id)),
+      getKey,
+    );
     candidatesByKey.delete(null);
     if (candidatesByKey.size === 0) {
       return;

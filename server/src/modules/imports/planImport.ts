@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {calculateLoanBalance} from '@dinavaravu/domain';
+import {findConflicts} from './conflicts';
 import {
   deriveId,
   getAccountKey,
@@ -10,7 +10,7 @@ import {
 } from './identity';
 import type {FileLoan} from './readLoans';
 import type {RowError} from './schemas';
-import type {StoredBook, StoredLoan} from './storedBook';
+import type {StoredBook} from './storedBook';
 
 type IdentifiedLoan = FileLoan & {id: string; lineId: string};
 
@@ -58,17 +58,7 @@ function identifyLoans(
   });
 }
 
-/** A book gives an old number to a new loan. Treating that row as imported would lose the loan. */
-function isAccountReused(loan: FileLoan, stored: StoredLoan): boolean {
-  return (
-    loan.accountNumber !== null &&
-    loan.startDate !== stored.startDate &&
-    (toNameKey(loan.name) !== toNameKey(stored.name) ||
-      calculateLoanBalance(stored).status === 'closed')
-  );
-}
-
-function createAccountError(
+function createConflictError(
   loan: FileLoan,
   cause: RowError['cause'],
 ): RowError {
@@ -93,26 +83,23 @@ export function planImport(
   const customerIdsByKey = new Map(
     book.customers.map(customer => [getCustomerKey(customer), customer.id]),
   );
-  const accountKeys = new Set<string | null>();
+  const conflicts = findConflicts(loans, book.loans, storedLoans);
   const missingLoans: IdentifiedLoan[] = [];
   const existingLoans: FileLoan[] = [];
   const rowErrors: RowError[] = [];
 
   for (const loan of loans) {
-    const accountKey = getAccountKey(loan);
     const stored = storedLoans.get(loan);
-    if (accountKey && accountKeys.has(accountKey)) {
-      rowErrors.push(createAccountError(loan, 'duplicate_account'));
+    const cause = conflicts.get(loan);
+    if (cause) {
+      rowErrors.push(createConflictError(loan, cause));
     } else if (!stored) {
       missingLoans.push(loan);
-    } else if (isAccountReused(loan, stored)) {
-      rowErrors.push(createAccountError(loan, 'account_in_use'));
     } else {
       existingLoans.push(loan);
       // The customer's other rows follow, also when the name has been changed in the app.
       customerIdsByKey.set(getCustomerKey(loan), stored.customerId);
     }
-    accountKeys.add(accountKey);
   }
 
   const newLoans = missingLoans.map(loan => {

@@ -13,7 +13,7 @@ import type {ImportField, RowError} from './schemas';
 import type {LoanTable} from './tables';
 
 const ROWS_PER_BATCH = 2000;
-const DITTO_PATTERN = /^(["”“〃]|''|,,|-do-|ditto)$/i;
+const DITTO_PATTERN = /^(["”“〃]|''|,,|-? ?do ?-?|ditto)$/i;
 
 export type FileLoan = LoanValues & {
   sheetName: string | null;

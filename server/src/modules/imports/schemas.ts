@@ -34,6 +34,8 @@ const rowErrorSchema = z
       'paid_balance_mismatch',
       'duplicate_account',
       'account_in_use',
+      'duplicate_row',
+      'similar_loan',
     ]),
   })
   .meta({id: 'ImportRowError'});

@@ -1,4 +1,4 @@
-import {calculateLoanBalance, groupBy} from '@dinavaravu/domain';
+import {calculateLoanBalance, groupBy, sumBy} from '@dinavaravu/domain';
 import type {ImportPlan, NewLoan} from './planImport';
 import type {FileLoan} from './readLoans';
 import type {ImportPreview, ImportResult, RowError} from './schemas';
@@ -15,7 +15,7 @@ function getOutstanding({totalPayable, openingPaidAmount}: FileLoan): number {
 }
 
 function sumOutstanding(loans: FileLoan[]): number {
-  return loans.reduce((total, loan) => total + getOutstanding(loan), 0);
+  return sumBy(loans, getOutstanding);
 }
 
 function calculateTotals(loans: NewLoan[]): Totals {
