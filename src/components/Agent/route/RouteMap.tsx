@@ -4,6 +4,7 @@ import {type FC, type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {selectRouteNumbersById} from '../../../features/records/customerSelectors';
+import {listMappedStops} from '../../../features/route/listMappedStops';
 import {
   isRouteStop,
   type RouteItem,
@@ -17,9 +18,6 @@ import {Badge} from '../../ui';
 
 /** The map opens on this many stops to each side, because a whole route's pins cover each other. */
 const NEARBY_STOP_COUNT = 6;
-
-/** Each pin is a native view with a bitmap of its own. */
-const MAX_MAPPED_STOP_COUNT = 300;
 
 const PIN_COLORS = {
   selected: {backgroundColor: colors.brand, labelColor: colors.text},
@@ -50,13 +48,10 @@ export const RouteMap: FC<Props> = ({items, nextCustomerId, renderStop}) => {
   const selectedStop =
     stops.find(({customer}) => customer.id === pressedId) ?? stops[startIndex];
 
-  const mappedStops = useMemo(() => {
-    const endIndex = Math.max(
-      startIndex + MAX_MAPPED_STOP_COUNT / 2,
-      MAX_MAPPED_STOP_COUNT,
-    );
-    return stops.slice(0, endIndex).slice(-MAX_MAPPED_STOP_COUNT);
-  }, [stops, startIndex]);
+  const mappedStops = useMemo(
+    () => listMappedStops(stops, startIndex),
+    [stops, startIndex],
+  );
   const markers = useMemo(
     () =>
       mappedStops.flatMap((stop): MapMarker | [] => {
