@@ -29,9 +29,11 @@ export const AgentCard: FC<Props> = ({agent, nowMs, onPress}) => {
             : t('dashboard.neverSynced')
         }
         amount={agent.cashCollected + agent.upiCollected}
-        amountCaption={t('dashboard.ofDue', {
-          amount: formatPaise(agent.targetAmount),
-        })}
+        amountCaption={
+          agent.targetAmount > 0
+            ? t('dashboard.ofDue', {amount: formatPaise(agent.targetAmount)})
+            : t('review.collected')
+        }
       />
       <ProgressBar
         value={visitedCount}
