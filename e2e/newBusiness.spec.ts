@@ -95,8 +95,6 @@ async function replaceWithFullPayment(agent) {
   await agent.pressButton(agent.t('receipt.voidLink'));
   await agent.chooseOption('Wrong amount');
   await agent.pressButton('Void entry');
-  await agent.pressButton('Back');
-  await getRow(agent, 'Meena Stores').click();
   await agent.pressButton('Record again');
   await agent.pressButton('Save ₹500.00 cash');
   await agent.pressButton('Back');

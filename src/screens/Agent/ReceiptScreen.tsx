@@ -4,6 +4,7 @@ import {DoubleTapGuard} from '../../components/Agent/DoubleTapGuard';
 import {MissingRecord} from '../../components/Agent/MissingRecord';
 import {NextStepButton} from '../../components/Agent/NextStepButton';
 import {ReceiptCard} from '../../components/Agent/receipt/ReceiptCard';
+import {RecordAgainButton} from '../../components/Agent/receipt/RecordAgainButton';
 import {SendReceiptButton} from '../../components/Agent/receipt/SendReceiptButton';
 import {VoidRecordSheet} from '../../components/Agent/VoidRecordSheet';
 import {SYNC_STATUS_STYLES} from '../../components/common/SyncBadge';
@@ -55,7 +56,7 @@ export const ReceiptScreen: FC<AppScreenProps<'Receipt'>> = ({route}) => {
   const {entryId, isNew = false} = route.params;
   const receipt = useAppSelector(state => selectReceipt(state, entryId));
   const syncState = useAppSelector(state => selectSyncState(state, entryId));
-  const isVoidable = useAppSelector(
+  const isDayEditable = useAppSelector(
     state =>
       receipt !== null &&
       selectIsDayEditable(state, receipt.entry.daySessionId),
@@ -89,7 +90,7 @@ export const ReceiptScreen: FC<AppScreenProps<'Receipt'>> = ({route}) => {
       }
     />
   );
-  const footer = (isValid || isNew) && (
+  const footer = (isValid || isDayEditable || isNew) && (
     <>
       {isValid && (
         <SendReceiptButton
@@ -98,6 +99,7 @@ export const ReceiptScreen: FC<AppScreenProps<'Receipt'>> = ({route}) => {
           isPrimary={!isNew}
         />
       )}
+      {!isValid && isDayEditable && <RecordAgainButton entry={receipt.entry} />}
       {isNew && (
         <DoubleTapGuard>
           <ContinueButton daySessionId={daySessionId} />
@@ -123,7 +125,7 @@ export const ReceiptScreen: FC<AppScreenProps<'Receipt'>> = ({route}) => {
           <SendReceiptButton receipt={receipt} channel="sms" />
         </SplitRow>
       )}
-      {isValid && isVoidable && (
+      {isValid && isDayEditable && (
         <Button
           variant="link"
           label={t('receipt.voidLink')}
