@@ -1,4 +1,4 @@
-import {addMonths, getBusinessDate} from '@dinavaravu/domain';
+import {addMonths} from '@dinavaravu/domain';
 import dayjs from 'dayjs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -9,8 +9,9 @@ import DateTimePicker, {
   type CalendarComponents,
   type DateType,
 } from 'react-native-ui-datepicker';
+import {selectBusinessDate} from '../../features/sync/selectors';
 import {useDateFormat} from '../../hooks/useDateFormat';
-import {useServices} from '../../hooks/useServices';
+import {useAppSelector} from '../../store/hooks';
 import {sizes, spacing} from '../../theme';
 import {CalendarDay, CalendarMarksContext} from './CalendarDay';
 import {Column} from './Column';
@@ -29,6 +30,7 @@ type Props = DateLimits & {
 const GRID_HEIGHT = 6 * sizes.touchTarget + 25;
 
 // The picker works in the device's time zone, so its values are read in that zone too.
+// Its `timeZone` prop is not an alternative: with it, the picker calls `onChange` on mount.
 const fromPickerDate = (value: DateType) => dayjs(value).format('YYYY-MM-DD');
 
 const WeekdayLabel: FC<{weekday: number}> = ({weekday}) => {
@@ -55,9 +57,8 @@ export const Calendar: FC<Props> = ({
   maxDate,
 }) => {
   const {t} = useTranslation();
-  const {clock} = useServices();
   const {formatMonthYear} = useDateFormat();
-  const today = getBusinessDate(clock.getTimeMs());
+  const today = useAppSelector(selectBusinessDate);
   const [visibleDate, setVisibleDate] = useState(selection.from ?? today);
   const visibleMonth = visibleDate.slice(0, 7);
 
