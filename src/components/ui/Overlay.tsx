@@ -1,5 +1,6 @@
 import type {FC, ReactNode} from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -26,6 +27,11 @@ type Props = {
 export const Overlay: FC<Props> = ({label, position, onClose, children}) => {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+
+  // A tap that is meant to hide the keyboard must not discard what was typed.
+  const handleBackdropPress = (): void =>
+    Keyboard.isVisible() ? Keyboard.dismiss() : onClose();
+
   return (
     <Modal
       transparent
@@ -49,7 +55,7 @@ export const Overlay: FC<Props> = ({label, position, onClose, children}) => {
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={() => onClose()}
+            onPress={handleBackdropPress}
             style={StyleSheet.absoluteFill}
           />
           <SurfaceContext value="card">{children}</SurfaceContext>

@@ -9,7 +9,7 @@ import {
 } from '@dinavaravu/domain';
 import {FormikProvider, useFormik} from 'formik';
 import Check from 'lucide-react-native/icons/check';
-import {type FC, useState} from 'react';
+import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {object} from 'yup';
@@ -22,7 +22,6 @@ import {
   BottomSheet,
   Button,
   Column,
-  DiscardDialog,
   FormAmountField,
   Row,
   Stepper,
@@ -45,14 +44,13 @@ const toDenominations = ({notes, coins}: Values): Denominations => ({
   coinsAmount: readAmount(coins),
 });
 
-/** Confirming calls `onChange` and then `onClose`. */
+/** Confirming calls `onChange` and then `onClose`. So does closing after a change, so that no count is lost. */
 export const DenominationSheet: FC<Props> = ({
   initialValue,
   onChange,
   onClose,
 }) => {
   const {t} = useTranslation();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useFormik<Values>({
     initialValues: {
       notes: initialValue?.notes ?? EMPTY_NOTES,
@@ -81,7 +79,7 @@ export const DenominationSheet: FC<Props> = ({
             onPress={form.submitForm}
           />
         }
-        onClose={form.dirty ? () => setIsDiscarding(true) : onClose}>
+        onClose={form.dirty ? form.submitForm : onClose}>
         <Column gap="xs">
           {form.values.notes.map(({rupees, count}, index) => (
             <Row key={rupees} isWrapping gap="xs">
@@ -106,17 +104,12 @@ export const DenominationSheet: FC<Props> = ({
           ))}
         </Column>
         <FormAmountField name="coins" label={t('day.coins')} />
-        <DiscardDialog
-          isVisible={isDiscarding}
-          onConfirm={onClose}
-          onCancel={() => setIsDiscarding(false)}
-        />
       </BottomSheet>
     </FormikProvider>
   );
 };
 
 const styles = StyleSheet.create({
-  banknote: {minWidth: 44},
+  banknote: {minWidth: 48},
   subtotal: {marginLeft: 'auto'},
 });
