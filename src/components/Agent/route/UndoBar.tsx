@@ -26,13 +26,17 @@ export const UndoBar: FC<Props> = ({receipt, onOpenReceipt, onUndo}) => {
 };
 
 const styles = StyleSheet.create({
+  // Undo moves to its own row when the text needs the full width.
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 0,
     marginHorizontal: spacing.gutter,
     marginVertical: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: 0,
     borderRadius: radii.card,
   },
-  summary: {flex: 1, justifyContent: 'center'},
+  summary: {flexGrow: 1, flexShrink: 1, paddingVertical: 10},
 });
