@@ -4,6 +4,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TodayOverview} from '../../../features/route/selectTodayOverview';
+import {useReadOnlyReason} from '../../../features/sync/useReadOnlyReason';
 import {Button} from '../../ui';
 import {NextStepButton} from '../NextStepButton';
 import {OpenDayButton} from '../OpenDayButton';
@@ -22,11 +23,12 @@ export const TodayAction: FC<Props> = ({
   onOpenClose,
 }) => {
   const {t} = useTranslation();
+  const isReadOnly = Boolean(useReadOnlyReason());
   switch (status) {
     case 'not_opened':
       return <OpenDayButton />;
     case 'open':
-      return nextStop || isRouteFinished ? (
+      return !isReadOnly && (nextStop || isRouteFinished) ? (
         <NextStepButton
           nextStop={nextStop}
           onVisit={onVisit}
