@@ -7,24 +7,21 @@ import {Text} from './Text';
 type Props = Pick<FieldProps, 'label' | 'error'> & {
   value: string;
   onChangeText: (code: string) => void;
-  digitCount?: number;
 };
 
+export const CODE_LENGTH = 6;
+
 /** One invisible input over a box per digit, so that paste and SMS autofill enter the whole code. */
-export const CodeField: FC<Props> = ({
-  label,
-  error,
-  value,
-  onChangeText,
-  digitCount = 6,
-}) => {
+export const CodeField: FC<Props> = ({label, error, value, onChangeText}) => {
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused ? Math.min(value.length, digitCount - 1) : null;
+  const activeIndex = isFocused
+    ? Math.min(value.length, CODE_LENGTH - 1)
+    : null;
   return (
     <Field isLabelHidden label={label} error={error}>
       <View>
         <View aria-hidden style={styles.boxes}>
-          {Array.from({length: digitCount}, (_, index) => (
+          {Array.from({length: CODE_LENGTH}, (_, index) => (
             <View
               key={index}
               style={[styles.box, index === activeIndex && styles.active]}>
@@ -40,7 +37,7 @@ export const CodeField: FC<Props> = ({
           inputMode="numeric"
           value={value}
           onChangeText={text =>
-            onChangeText(text.replace(/\D/g, '').slice(0, digitCount))
+            onChangeText(text.replace(/\D/g, '').slice(0, CODE_LENGTH))
           }
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

@@ -1,11 +1,18 @@
 import {useFormik} from 'formik';
 import LogIn from 'lucide-react-native/icons/log-in';
-import type {FC} from 'react';
+import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {AuthFooter} from '../../components/Auth/AuthFooter';
 import {AuthLayout} from '../../components/Auth/AuthLayout';
-import {Button, CodeField, Row, showToast, Text} from '../../components/ui';
+import {
+  Button,
+  CODE_LENGTH,
+  CodeField,
+  Row,
+  showToast,
+  Text,
+} from '../../components/ui';
 import {useSignIn} from '../../features/auth/useSignIn';
 import {useSignInErrorMessage} from '../../features/auth/useSignInErrorMessage';
 import {useCountdown} from '../../hooks/useCountdown';
@@ -15,7 +22,7 @@ import {formatPhone} from '../../utils/phone';
 const validationSchema = object({
   code: string()
     .required('auth.codeIncomplete')
-    .length(6, 'auth.codeIncomplete'),
+    .length(CODE_LENGTH, 'auth.codeIncomplete'),
 });
 
 const formatCountdown = (seconds: number): string =>
@@ -30,6 +37,7 @@ export const CodeScreen: FC<AuthScreenProps<'Code'>> = ({
   const {sendCode, verifyCode} = useSignIn();
   const getErrorMessage = useSignInErrorMessage();
   const {remainingSeconds, restartCountdown} = useCountdown(resendAfterSeconds);
+  const [isResending, setIsResending] = useState(false);
 
   const form = useFormik({
     initialValues: {code: ''},
@@ -53,6 +61,7 @@ export const CodeScreen: FC<AuthScreenProps<'Code'>> = ({
   });
 
   const resendCode = async (): Promise<void> => {
+    setIsResending(true);
     try {
       restartCountdown(await sendCode(phone));
       form.resetForm({values: {code: ''}});
@@ -60,6 +69,7 @@ export const CodeScreen: FC<AuthScreenProps<'Code'>> = ({
     } catch (error) {
       form.setFieldError('code', getErrorMessage(error));
     }
+    setIsResending(false);
   };
 
   return (
@@ -93,6 +103,7 @@ export const CodeScreen: FC<AuthScreenProps<'Code'>> = ({
           <Button
             variant="link"
             label={t('auth.resendCode')}
+            isLoading={isResending}
             onPress={resendCode}
           />
         )}

@@ -28,7 +28,7 @@ export const FirstSyncScreen: FC = () => {
         <TabHeader
           leading={<Logo size={36} />}
           title={t('common.appName')}
-          subtitle={t('auth.loadingRecords')}>
+          subtitle={runError ? null : t('auth.loadingRecords')}>
           {!runError && <Skeleton height={200} radius={radii.hero} />}
         </TabHeader>
       }
@@ -43,7 +43,7 @@ export const FirstSyncScreen: FC = () => {
       }>
       {runError ? (
         <ErrorState
-          icon={WifiOff}
+          icon={runError === 'network_error' ? WifiOff : undefined}
           message={t(`errors.${runError}`)}
           isRetrying={isRunning}
           onRetry={requestSync}
