@@ -3,7 +3,7 @@ import type {Coordinates} from '@dinavaravu/domain';
 export type Size = {width: number; height: number};
 type Point = {x: number; y: number};
 
-export type Projection = {
+type Projection = {
   toPoint(coordinates: Coordinates): Point;
   toCoordinates(point: Point): Coordinates;
 };

@@ -50,7 +50,7 @@ export const AgentTabs: FC<AppScreenProps<'AgentTabs'>> = ({navigation}) => {
         />
       ) : (
         <Tab.Screen
-          name="Office"
+          name="ManagerHome"
           component={View}
           options={createTabOptions(t('tabs.dashboard'), LayoutDashboard)}
           listeners={{

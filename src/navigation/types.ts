@@ -32,7 +32,7 @@ export type AgentTabParamList = {
   Day: {section?: 'close'} | undefined;
   Settings: undefined;
   /** Leads a manager who collects back to their own tabs. */
-  Office: undefined;
+  ManagerHome: undefined;
 };
 
 export type ManagerTabParamList = {

@@ -3,6 +3,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
+import {buildSearchText, createSearchMatcher} from '../../utils/search';
 import {BottomSheet} from './BottomSheet';
 import {Column} from './Column';
 import {NoResultsState} from './NoResultsState';
@@ -32,10 +33,9 @@ export const OptionSheet = <Value extends string>({
     onClose();
   };
 
-  const isMatch = ({label, description = ''}: Option<Value>) =>
-    `${label} ${description}`
-      .toLowerCase()
-      .includes(query.trim().toLowerCase());
+  const matchesQuery = createSearchMatcher(query);
+  const isMatch = ({label, description}: Option<Value>) =>
+    matchesQuery(buildSearchText([label, description]));
 
   const renderOption = (option: Option<Value>) => (
     <OptionCard

@@ -7,7 +7,7 @@ import {useResumableDraft} from '../forms/useResumableDraft';
 import {selectMoneyRecord} from '../records/moneyRecordSelectors';
 import {selectIsDayEditable} from '../visit/selectors';
 
-export type ExpenseFormValues = {
+type ExpenseFormValues = {
   category: ExpenseCategory;
   amount: string;
   note: string;
@@ -15,7 +15,7 @@ export type ExpenseFormValues = {
 };
 
 /** It carries the expense's id, so a draft that outlives its save cannot be recorded twice. */
-export type ExpenseDraft = {
+type ExpenseDraft = {
   id: string;
   daySessionId: string;
   values: ExpenseFormValues;

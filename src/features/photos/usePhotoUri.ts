@@ -3,7 +3,7 @@ import {readResponse} from '../../api/readResponse';
 import {readDataUrl} from '../../utils/readDataUrl';
 import {useWorkspace} from '../workspace/useWorkspace';
 
-export type PhotoSize = 'full' | 'thumbnail';
+type PhotoSize = 'full' | 'thumbnail';
 
 /** Loads a photo from this phone if it was taken here, and from the server otherwise. */
 export const usePhotoUri = (

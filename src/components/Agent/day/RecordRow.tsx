@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {selectSyncState} from '../../../features/records/moneyRecordSelectors';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {useAppSelector} from '../../../store/hooks';
+import {joinLabels} from '../../../utils/joinLabels';
 import {VOIDED_STYLE} from '../../common/recordStyles';
 import {SYNC_STATUS_STYLES} from '../../common/SyncBadge';
 import {AmountText, Badge, ListRow, Row} from '../../ui';
@@ -25,9 +26,7 @@ export const RecordRow: FC<Props> = ({view, onPress}) => {
       icon={icon}
       tone={tone}
       title={title}
-      subtitle={[formatTime(record.recordedAt), detail, note]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinLabels(formatTime(record.recordedAt), detail, note)}
       trailing={
         record.amount > 0 && (
           <AmountText

@@ -2,6 +2,7 @@ import RouteIcon from 'lucide-react-native/icons/route';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RouteLine} from '../../../features/route/routeSelectors';
+import {joinLabels} from '../../../utils/joinLabels';
 import {AmountText, Card, ListCard, ListRow, SectionHeader} from '../../ui';
 import {EmptyRoute} from '../route/EmptyRoute';
 
@@ -26,12 +27,10 @@ export const TodayLines: FC<Props> = ({lines, onOpenRoute}) => {
             icon={RouteIcon}
             tone="brand"
             title={line.name}
-            subtitle={[
+            subtitle={joinLabels(
               line.area,
               t('today.customerCount', {count: stops.length}),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
             trailing={<AmountText paise={targetAmount} />}
             onPress={onOpenRoute}
           />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {selectRouteNumbersById} from '../../../features/records/customerSelectors';
 import {useAppSelector} from '../../../store/hooks';
+import {joinLabels} from '../../../utils/joinLabels';
 import {CallButton} from '../../common/CallButton';
 import {StackHeader} from '../../ui';
 
@@ -13,12 +14,11 @@ export const VisitHeader: FC<Props> = ({customer, accountNumber}) => {
   const routeNumber = useAppSelector(state =>
     selectRouteNumbersById(state).get(customer.id),
   );
-  const subtitle = [
-    routeNumber && t('visit.routeOrder', {routeOrder: routeNumber}),
+  const subtitle = joinLabels(
+    routeNumber !== undefined &&
+      t('visit.routeOrder', {routeOrder: routeNumber}),
     accountNumber && t('visit.account', {accountNumber}),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   return (
     <StackHeader
       title={customer.name}

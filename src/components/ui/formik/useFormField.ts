@@ -1,7 +1,7 @@
 import {useField} from 'formik';
 import {useTranslation} from 'react-i18next';
 
-export type FormField<Value> = {
+type FormField<Value> = {
   value: Value;
   /** Translated. Appears on submit, because an error on blur would move the control being tapped. */
   error: string | undefined;
