@@ -3,6 +3,7 @@ import {pickAgent, publishChanges} from './support/assign';
 import {addBorrowers} from './support/collection';
 import {getRow, openSyncScreen} from './support/day';
 import {expect, test} from './support/fixtures';
+import {scrollToRow} from './support/review';
 
 async function listAssignments(business, date = TODAY) {
   const {body} = await business.owner.get(`/assignments/${date}`).expect(200);
@@ -135,4 +136,43 @@ test('an agent whose started line is moved keeps the visited customers', async (
 
   await expect(getRow(agentApp, 'Meena Stores')).toBeVisible();
   await expect(getRow(agentApp, 'Raja Tea Stall')).toBeHidden();
+});
+
+test('a line far down a long list can be assigned', async ({
+  business,
+  openApp,
+}) => {
+  for (let sortOrder = 1; sortOrder < 60; sortOrder += 1) {
+    await business.addLine({name: `Line ${sortOrder}`, sortOrder});
+  }
+  const lastLine = await business.addLine({name: 'Last line', sortOrder: 60});
+  const app = await openAssign(openApp, business);
+
+  await scrollToRow(app, app.getText('Last line'));
+  await pickAgent(app, 'Last line', 'Lakshmi');
+  await publishChanges(app);
+
+  await expect
+    .poll(() => listAssignments(business))
+    .toContainEqual(
+      expect.objectContaining({
+        lineId: lastLine.id,
+        agentId: business.owner.staff.id,
+      }),
+    );
+});
+
+test('one entry for a customer with two loans starts the line but is no finished visit', async ({
+  business,
+  openApp,
+}) => {
+  await business.addLoan();
+  await business.openDay();
+  await business.addEntry();
+  const app = await openAssign(openApp, business);
+
+  await pickAgent(app, 'Market line', 'Lakshmi');
+  await publishChanges(app);
+
+  await expect(app.page.getByRole('dialog')).toContainText('0 of 1 visited');
 });

@@ -24,7 +24,9 @@ type LoanAccount = Schemas['LoanAccount'];
 export type Workload = {
   customerCount: number;
   dueAmount: number;
+  /** Customers with an entry for each of their loans, as on the Dashboard. */
   visitedCount: number;
+  hasStarted: boolean;
 };
 
 export const selectPlanSources = createSelector(
@@ -70,7 +72,7 @@ const calculateLoanTarget = weakMapMemoize(
     }).targetAmount,
 );
 
-/** What each line has to collect on `date`, and how many of its customers have an entry already. */
+/** What each line has to collect on `date`, and its progress. */
 export const selectWorkloadsByLineId = createSelector(
   [
     selectCustomersByLineId,
@@ -95,8 +97,9 @@ export const selectWorkloadsByLineId = createSelector(
         dueAmount: sumBy(customerLoans.flat(), loan =>
           calculateLoanTarget(loan, holidayDates, date),
         ),
-        visitedCount: customerLoans.filter(loans => loans.some(isVisited))
+        visitedCount: customerLoans.filter(loans => loans.every(isVisited))
           .length,
+        hasStarted: customerLoans.flat().some(isVisited),
       });
     }
     return workloads;

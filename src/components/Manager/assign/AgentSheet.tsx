@@ -2,11 +2,9 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LinePlan} from '../../../features/assignments/plan';
-import {
-  selectStaffByRole,
-  selectWorkloadsByLineId,
-} from '../../../features/assignments/selectors';
+import {selectStaffByRole} from '../../../features/assignments/selectors';
 import type {PlanEditor} from '../../../features/assignments/usePlanEditor';
+import {useWorkloads} from '../../../features/assignments/useWorkloads';
 import {useAppSelector} from '../../../store/hooks';
 import {sizes} from '../../../theme';
 import {Avatar, Button, OptionSheet} from '../../ui';
@@ -20,10 +18,8 @@ export const AgentSheet: FC<Props> = ({
   onClose,
 }) => {
   const {t} = useTranslation();
-  const workloads = useAppSelector(state =>
-    selectWorkloadsByLineId(state, editor.date),
-  );
-  const hasStarted = Boolean(workloads.get(line.id)?.visitedCount);
+  const workloads = useWorkloads(editor.date);
+  const hasStarted = workloads.get(line.id)?.hasStarted;
   const options = useAppSelector(selectStaffByRole)
     .filter(member => member.active)
     .map(({id, name, role}) => ({

@@ -11,6 +11,7 @@ import {
   selectStaff,
 } from '../../../features/records/cacheSelectors';
 import {selectBusinessDate} from '../../../features/sync/selectors';
+import {useReadOnlyReason} from '../../../features/sync/useReadOnlyReason';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {useAppSelector} from '../../../store/hooks';
@@ -30,6 +31,7 @@ export const AssignBanners: FC<Props> = ({editor, onShowDate}) => {
   const {formatDay} = useDateFormat();
   const navigation = useAppNavigation();
   const today = useAppSelector(selectBusinessDate);
+  const isReadOnly = useReadOnlyReason() !== null;
   const hasFailed = useAppSelector(state =>
     selectFailedItems(state).some(isAssignment),
   );
@@ -80,7 +82,7 @@ export const AssignBanners: FC<Props> = ({editor, onShowDate}) => {
             }
           />
         ))}
-      {isSoleOwner && (
+      {isSoleOwner && !isReadOnly && (
         <Banner
           icon={UserPlus}
           message={t('assign.noAgents')}

@@ -1,52 +1,48 @@
 import Check from 'lucide-react-native/icons/check';
-import {type FC, type ReactNode, useCallback, useMemo, useState} from 'react';
+import {
+  type FC,
+  type ReactElement,
+  useCallback,
+  useMemo,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {RefreshControl, StyleSheet} from 'react-native';
-import Animated, {useAnimatedRef} from 'react-native-reanimated';
-import Sortable, {
-  type SortableGridDragEndParams,
-  type SortableGridRenderItem,
-} from 'react-native-sortables';
 import {
   type AssignRow,
   buildAssignRows,
-  findAgentIdAtIndex,
 } from '../../../features/assignments/rows';
-import {
-  selectStaffByRole,
-  selectWorkloadsByLineId,
-} from '../../../features/assignments/selectors';
+import {selectStaffByRole} from '../../../features/assignments/selectors';
 import type {PlanEditor} from '../../../features/assignments/usePlanEditor';
+import {useWorkloads} from '../../../features/assignments/useWorkloads';
 import {useReadOnlyReason} from '../../../features/sync/useReadOnlyReason';
 import {useSyncRefresh} from '../../../features/sync/useSyncRefresh';
 import {useAppSelector} from '../../../store/hooks';
-import {colors, spacing} from '../../../theme';
-import {Badge, SectionHeader} from '../../ui';
+import {Badge, ScreenList, SectionHeader} from '../../ui';
 import {AgentHeading} from './AgentHeading';
 import {AgentSheet} from './AgentSheet';
 import {describeWorkload} from './describeWorkload';
 import {LineCard} from './LineCard';
+import {SortableAssignments} from './SortableAssignments';
 
-type Props = {editor: PlanEditor; banners: ReactNode};
+type Props = {editor: PlanEditor; banners: ReactElement};
 
-/** One sortable list of headings and lines. A line belongs to the heading that it is dropped under. */
+/** A sortable grid mounts all its rows. With more lines than this, the list is virtualised and agents are only picked. */
+const MAX_SORTABLE_LINE_COUNT = 30;
+
 export const AssignmentList: FC<Props> = ({editor, banners}) => {
   const {date, plan, chooseAgents} = editor;
   const {t} = useTranslation();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const {isRefreshing, onRefresh} = useSyncRefresh();
+  const refreshProps = useSyncRefresh();
   const isEditable = useReadOnlyReason() === null;
   const staff = useAppSelector(selectStaffByRole);
-  const workloads = useAppSelector(state =>
-    selectWorkloadsByLineId(state, date),
-  );
+  const workloads = useWorkloads(date);
   const rows = useMemo(() => buildAssignRows(plan, staff), [plan, staff]);
   const [openLineId, setOpenLineId] = useState<string | null>(null);
-  const [resetCount, setResetCount] = useState(0);
+  const isSortable = isEditable && plan.length <= MAX_SORTABLE_LINE_COUNT;
   const openPlan = plan.find(({line}) => line.id === openLineId);
 
-  const renderRow = useCallback<SortableGridRenderItem<AssignRow>>(
-    ({item: row}) => {
+  const renderRow = useCallback(
+    ({item: row}: {item: AssignRow}): ReactElement => {
       switch (row.type) {
         case 'line':
           return (
@@ -55,6 +51,7 @@ export const AssignmentList: FC<Props> = ({editor, banners}) => {
               caption={describeWorkload(t, [row.linePlan], workloads)}
               visitedCount={workloads.get(row.key)?.visitedCount ?? 0}
               isEditable={isEditable}
+              isDraggable={isSortable}
               onPress={() => setOpenLineId(row.key)}
             />
           );
@@ -83,52 +80,29 @@ export const AssignmentList: FC<Props> = ({editor, banners}) => {
           );
       }
     },
-    [t, workloads, isEditable],
+    [t, workloads, isEditable, isSortable],
   );
-
-  const dropLine = ({
-    data,
-    key,
-    fromIndex,
-    toIndex,
-  }: SortableGridDragEndParams<AssignRow>): void => {
-    const agentId = findAgentIdAtIndex(data, toIndex);
-    if (agentId !== findAgentIdAtIndex(rows, fromIndex)) {
-      chooseAgents({[key]: agentId});
-    } else if (toIndex !== fromIndex) {
-      // The grid keeps a dropped order until its data changes, and this drop changes none.
-      setResetCount(resetCount + 1);
-    }
-  };
 
   return (
     <>
-      <Animated.ScrollView
-        ref={scrollRef}
-        contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            colors={[colors.brand]}
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-          />
-        }>
-        {banners}
-        <Sortable.Grid
-          key={resetCount}
-          customHandle
+      {isSortable ? (
+        <SortableAssignments
+          {...refreshProps}
+          rows={rows}
+          renderRow={renderRow}
+          header={banners}
+          onDrop={chooseAgents}
+        />
+      ) : (
+        <ScreenList
+          {...refreshProps}
           data={rows}
           renderItem={renderRow}
-          rowGap={10}
-          scrollableRef={scrollRef}
-          overDrag="vertical"
-          activeItemScale={1.03}
-          inactiveItemOpacity={1}
-          enableActiveItemSnap={false}
-          dragActivationDelay={0}
-          onDragEnd={dropLine}
+          keyExtractor={row => row.key}
+          getItemType={row => row.type}
+          ListHeaderComponent={banners}
         />
-      </Animated.ScrollView>
+      )}
       {openPlan && (
         <AgentSheet
           editor={editor}
@@ -139,7 +113,3 @@ export const AssignmentList: FC<Props> = ({editor, banners}) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  content: {gap: spacing.md, padding: spacing.gutter},
-});

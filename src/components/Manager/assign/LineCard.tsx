@@ -13,6 +13,8 @@ type Props = {
   caption: string;
   visitedCount: number;
   isEditable: boolean;
+  /** True only inside a sortable grid. */
+  isDraggable: boolean;
   onPress: () => void;
 };
 
@@ -21,6 +23,7 @@ export const LineCard: FC<Props> = ({
   caption,
   visitedCount,
   isEditable,
+  isDraggable,
   onPress,
 }) => {
   const {line, agentId, deactivatedAgent, isScheduled, isChanged, isDefault} =
@@ -31,20 +34,19 @@ export const LineCard: FC<Props> = ({
     isChanged || isDefault || deactivatedAgent !== null || visitedCount > 0;
   return (
     <Card isHighlighted={isAgentMissing} style={styles.card}>
-      <Sortable.Handle mode={isEditable ? 'draggable' : 'non-draggable'}>
-        <View
-          aria-label={t('assign.dragLine', {line: line.name})}
-          style={styles.handle}>
-          <GripVertical
-            color={isEditable ? colors.textSecondary : colors.border}
-            size={sizes.icon}
-          />
-        </View>
-      </Sortable.Handle>
+      {isDraggable && (
+        <Sortable.Handle>
+          <View
+            aria-label={t('assign.dragLine', {line: line.name})}
+            style={styles.handle}>
+            <GripVertical color={colors.textSecondary} size={sizes.icon} />
+          </View>
+        </Sortable.Handle>
+      )}
       <Touchable
         disabled={!isEditable}
         onPress={() => onPress()}
-        style={styles.content}>
+        style={[styles.content, !isDraggable && styles.inset]}>
         <Row>
           <Column isFlexible>
             <Text variant="label">{line.name}</Text>
@@ -99,5 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   content: {flex: 1, paddingVertical: 10, paddingRight: spacing.md},
+  inset: {paddingLeft: spacing.lg},
   badges: {paddingTop: spacing.xs},
 });

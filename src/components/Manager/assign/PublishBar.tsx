@@ -3,8 +3,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {selectWorkloadsByLineId} from '../../../features/assignments/selectors';
 import type {PlanEditor} from '../../../features/assignments/usePlanEditor';
+import {useWorkloads} from '../../../features/assignments/useWorkloads';
 import {selectStaffById} from '../../../features/records/cacheSelectors';
 import {selectIsOffline} from '../../../features/sync/selectors';
 import {useReadOnlyReason} from '../../../features/sync/useReadOnlyReason';
@@ -28,15 +28,13 @@ export const PublishBar: FC<{editor: PlanEditor}> = ({editor}) => {
   const readOnlyReason = useReadOnlyReason();
   const isOffline = useAppSelector(selectIsOffline);
   const staffById = useAppSelector(selectStaffById);
-  const workloads = useAppSelector(state =>
-    selectWorkloadsByLineId(state, date),
-  );
+  const workloads = useWorkloads(date);
   const [openDialog, setOpenDialog] = useState<'started' | 'undo' | null>(null);
 
   const startedLines = changedPlans.flatMap(({line, publishedAgentId}) => {
     const agent = staffById.get(publishedAgentId ?? '');
     const workload = workloads.get(line.id);
-    return agent && workload?.visitedCount ? [{line, agent, workload}] : [];
+    return agent && workload?.hasStarted ? [{line, agent, workload}] : [];
   });
 
   const publishChanges = (): void => {
