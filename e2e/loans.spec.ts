@@ -187,6 +187,34 @@ test('a discount that is retried after a lost response counts once', async ({
   expect((await business.getLoan()).outstanding).toBe(480_000);
 });
 
+test('closing a filled discount sheet asks first and can keep the values', async ({
+  business,
+  openApp,
+}) => {
+  const app = await openCustomers(openApp, business.owner);
+  await fillDiscount(app);
+
+  await app.pressButton('Close');
+  await app.pressButton(app.t('common.keepEditing'));
+
+  await expect(app.getButton('Give ₹200.00 discount')).toBeVisible();
+});
+
+test("a loan's statement opens on that loan", async ({business, openApp}) => {
+  await business.addLoan({accountNumber: '1042'});
+  const app = await openCustomers(openApp, business.head);
+  await getRow(app, 'Meena Stores').click();
+  await getRow(
+    app,
+    app.t('loans.numberedTitle', {accountNumber: '1042'}),
+  ).click();
+
+  await app.pressButton('Share statement');
+
+  await expect(app.getByRole('heading', 'Customer statement')).toBeVisible();
+  await expect(app.getText('Meena Stores · Loan 1042')).toBeVisible();
+});
+
 test("a manager's history row opens the agent's day", async ({
   business,
   openApp,

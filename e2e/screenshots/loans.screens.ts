@@ -65,6 +65,8 @@ test('a daily loan', async ({business, openApp}) => {
   await app.chooseOption(t('domain.adjustmentKind.write_off'));
   await captureScreen(app, '04-write-off-offline');
   await app.pressButton(t('common.close'));
+  await captureScreen(app, '04-write-off-discard');
+  await app.pressButton(t('common.discard'));
   await app.pressButton(t('common.back'));
 
   await app.setOffline(false);

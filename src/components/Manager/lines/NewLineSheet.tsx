@@ -1,7 +1,7 @@
 import {FormikProvider} from 'formik';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheet} from '../../ui';
+import {FormSheet} from '../../common/FormSheet';
 import {SaveButton} from '../../common/SaveButton';
 import {LineNameFields} from './LineNameFields';
 import {useLineForm} from './useLineForm';
@@ -13,13 +13,12 @@ export const NewLineSheet: FC<Props> = ({onSaved, onClose}) => {
   const form = useLineForm(undefined, onSaved);
   return (
     <FormikProvider value={form}>
-      <BottomSheet
-        isVisible
+      <FormSheet
         title={t('lines.form.newTitle')}
         footer={<SaveButton label={t('lines.form.save')} />}
         onClose={onClose}>
         <LineNameFields />
-      </BottomSheet>
+      </FormSheet>
     </FormikProvider>
   );
 };

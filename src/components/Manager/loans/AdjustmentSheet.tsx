@@ -17,9 +17,9 @@ import type {Adjustment} from '../../../features/loans/useAdjustment';
 import {selectIsOffline} from '../../../features/sync/selectors';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
 import {useAppSelector} from '../../../store/hooks';
+import {FormSheet} from '../../common/FormSheet';
 import {
   Banner,
-  BottomSheet,
   FormAmountField,
   FormTextField,
   SegmentedControl,
@@ -80,8 +80,7 @@ export const AdjustmentSheet: FC<Props> = ({outstanding, onSave, onClose}) => {
 
   return (
     <FormikProvider value={form}>
-      <BottomSheet
-        isVisible
+      <FormSheet
         title={t('loans.adjustment.title')}
         subtitle={t('loans.adjustment.subtitle')}
         footer={
@@ -116,7 +115,7 @@ export const AdjustmentSheet: FC<Props> = ({outstanding, onSave, onClose}) => {
           })}
         />
         <FormTextField name="reason" label={t('common.reason')} />
-      </BottomSheet>
+      </FormSheet>
     </FormikProvider>
   );
 };

@@ -7,6 +7,7 @@ import {type DayRecord, getProofKey} from '../../../features/review/dayRecords';
 import {useReadOnlyReason} from '../../../features/sync/useReadOnlyReason';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
+import {joinLabels} from '../../../utils/joinLabels';
 import {PhotoThumbnail} from '../../common/PhotoThumbnail';
 import {VoidSheet} from '../../common/VoidSheet';
 import {
@@ -40,26 +41,11 @@ export const RecordSheet: FC<Props> = ({record, isVoidable, onClose}) => {
   const voidRecord = (reason: string): void =>
     command.mutate(reason, {
       onSuccess() {
+        setIsVoiding(false);
         showToast(t('review.change.voided'));
-        onClose();
       },
     });
 
-  if (isVoiding && (!record.voidedAt || command.isPending)) {
-    return (
-      <VoidSheet
-        isVisible
-        recordType={isSkip ? 'skip' : record.type}
-        description={
-          isSkip ? title : `${formatPaise(record.amount)} · ${title}`
-        }
-        isLoading={command.isPending}
-        error={command.error && getErrorMessage(command.error)}
-        onConfirm={voidRecord}
-        onClose={onClose}
-      />
-    );
-  }
   return (
     <BottomSheet isVisible title={title} onClose={onClose}>
       <Row gap="md">
@@ -97,6 +83,15 @@ export const RecordSheet: FC<Props> = ({record, isVoidable, onClose}) => {
           onPress={() => setIsVoiding(true)}
         />
       )}
+      <VoidSheet
+        isVisible={isVoiding}
+        recordType={isSkip ? 'skip' : record.type}
+        description={joinLabels(!isSkip && formatPaise(record.amount), title)}
+        isLoading={command.isPending}
+        error={command.error && getErrorMessage(command.error)}
+        onConfirm={voidRecord}
+        onClose={() => setIsVoiding(false)}
+      />
     </BottomSheet>
   );
 };

@@ -20,11 +20,10 @@ import {
 import {useSubmitForAgent} from '../../../features/review/commands';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
 import {createId} from '../../../utils/createId';
+import {FormSheet} from '../../common/FormSheet';
 import {
   Banner,
-  BottomSheet,
   Button,
-  DiscardDialog,
   FormAmountField,
   FormTextField,
   showToast,
@@ -38,7 +37,6 @@ export const SubmitForAgentSheet: FC<Props> = ({close, onClose}) => {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [submissionId] = useState(createId);
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const command = useSubmitForAgent(submissionId);
   const {expectedCash} = close.totals;
 
@@ -76,25 +74,24 @@ export const SubmitForAgentSheet: FC<Props> = ({close, onClose}) => {
   const countedCash = parseRupeesToPaise(form.values.countedCash);
 
   return (
-    <BottomSheet
-      isVisible
-      title={t('review.submitForAgent')}
-      subtitle={t('review.submitForAgentMessage', {name: close.agentName})}
-      onClose={form.dirty ? () => setIsDiscarding(true) : onClose}
-      footer={
-        <>
-          {command.error && (
-            <Banner tone="danger" message={getErrorMessage(command.error)} />
-          )}
-          <Button
-            icon={Send}
-            label={t('review.submit')}
-            isLoading={command.isPending}
-            onPress={form.submitForm}
-          />
-        </>
-      }>
-      <FormikProvider value={form}>
+    <FormikProvider value={form}>
+      <FormSheet
+        title={t('review.submitForAgent')}
+        subtitle={t('review.submitForAgentMessage', {name: close.agentName})}
+        onClose={onClose}
+        footer={
+          <>
+            {command.error && (
+              <Banner tone="danger" message={getErrorMessage(command.error)} />
+            )}
+            <Button
+              icon={Send}
+              label={t('review.submit')}
+              isLoading={command.isPending}
+              onPress={form.submitForm}
+            />
+          </>
+        }>
         <SummaryLine
           isTotal
           label={t('day.expectedCash')}
@@ -113,12 +110,7 @@ export const SubmitForAgentSheet: FC<Props> = ({close, onClose}) => {
           label={t('common.note')}
           maxLength={LIMITS.noteLength}
         />
-      </FormikProvider>
-      <DiscardDialog
-        isVisible={isDiscarding}
-        onConfirm={onClose}
-        onCancel={() => setIsDiscarding(false)}
-      />
-    </BottomSheet>
+      </FormSheet>
+    </FormikProvider>
   );
 };
