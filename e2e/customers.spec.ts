@@ -186,3 +186,25 @@ test('the call button opens the dialer', async ({business, openApp}) => {
     {kind: 'dialer', phone},
   ]);
 });
+
+test("the Statement link lists the customer's entries", async ({
+  business,
+  openApp,
+}) => {
+  await business.openDay();
+  const {receiptNo} = await business.addEntry();
+  const app = await openCustomers(openApp, business.head);
+  await getRow(app, 'Meena Stores').click();
+
+  await app.pressButton('Statement');
+
+  await expect(app.page.getByText(receiptNo)).toBeVisible();
+});
+
+test('the Import button opens the import', async ({business, openApp}) => {
+  const app = await openCustomers(openApp, business.head);
+
+  await app.pressButton('Import from Excel');
+
+  await expect(app.getByRole('heading', 'Import from Excel')).toBeVisible();
+});

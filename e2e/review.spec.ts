@@ -47,6 +47,22 @@ test('an entry that arrives during the review stops the approval and shows the n
   expect((await business.getSession()).status).toBe('submitted');
 });
 
+test('the approval dialog warns of flagged entries that nobody has checked', async ({
+  business,
+  openApp,
+}) => {
+  await business.addEntry({isMockLocation: true});
+  await business.submitDay();
+  const app = await openApp(business.head.staff.phone);
+  await openClose(app);
+
+  await app.pressButton('Approve');
+
+  await expect(app.page.getByRole('dialog')).toContainText(
+    app.t('dashboard.flagged', {count: 1}),
+  );
+});
+
 test('a head cannot review their own close', async ({business, openApp}) => {
   await business.openDay({}, business.head);
   await business.submitDay({}, business.head);
@@ -165,4 +181,23 @@ test('a list of 40 proof photos loads thumbnails, and only the viewer loads a fu
 
   await app.pressButton('Photo: Meena Stores');
   await expect.poll(() => countRequests('full')).toBe(1);
+});
+
+test('an agent reads in Tamil a preset rejection chosen in English', async ({
+  business,
+  openApp,
+}) => {
+  await business.submitDay();
+  const head = await openApp(business.head.staff.phone);
+  await openClose(head);
+  await head.pressButton('Reject');
+  await head.chooseOption(head.t('review.rejectReason.recount'));
+  await head.pressButton('Reject');
+  await expect(head.getButton('Submit for the agent')).toBeVisible();
+
+  const agent = await openApp(business.agent.staff.phone, {language: 'ta'});
+
+  await expect(
+    agent.getText(agent.t('review.rejectReason.recount')),
+  ).toBeVisible();
 });

@@ -31,6 +31,7 @@ import {selectLinesById} from '../../features/records/lineSelectors';
 import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
 import type {AppScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
+import {joinLabels} from '../../utils/joinLabels';
 
 type LoanAccount = Schemas['LoanAccount'];
 
@@ -69,12 +70,10 @@ export const CustomerScreen: FC<AppScreenProps<'Customer'>> = ({
       header={
         <StackHeader
           title={customer.name}
-          subtitle={[
+          subtitle={joinLabels(
             lineName,
             t('customers.position.number', {number: routeNumber}),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
           actions={
             <IconButton
               icon={Pencil}

@@ -14,6 +14,7 @@ import {selectLoanAccountsById} from '../../features/records/loanSelectors';
 import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
 import type {AppScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
+import {joinLabels} from '../../utils/joinLabels';
 
 /** Agents open this screen too, without its actions. */
 export const LoanAccountScreen: FC<AppScreenProps<'LoanAccount'>> = ({
@@ -44,9 +45,10 @@ export const LoanAccountScreen: FC<AppScreenProps<'LoanAccount'>> = ({
       header={
         <StackHeader
           title={customer.name}
-          subtitle={[line?.name, loan.accountNumber && getLoanTitle(t, loan)]
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinLabels(
+            line?.name,
+            loan.accountNumber && getLoanTitle(t, loan),
+          )}
           actions={
             <>
               <CallButton customer={customer} />

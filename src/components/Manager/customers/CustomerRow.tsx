@@ -7,6 +7,7 @@ import {selectCustomerLoans} from '../../../features/customers/selectors';
 import {selectLinesById} from '../../../features/records/lineSelectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useAppSelector} from '../../../store/hooks';
+import {joinLabels} from '../../../utils/joinLabels';
 import {AmountText, Avatar, Badge, ListRow} from '../../ui';
 import {LoanBadges} from '../loans/LoanBadges';
 
@@ -29,7 +30,7 @@ export const CustomerRow = memo<{customer: Schemas['Customer']}>(
       <ListRow
         leading={<Avatar name={customer.name} />}
         title={customer.name}
-        subtitle={[lineName, accountNumbers].filter(Boolean).join(' · ')}
+        subtitle={joinLabels(lineName, accountNumbers)}
         trailing={
           activeLoans.length > 0 ? (
             <AmountText

@@ -5,6 +5,7 @@ import {
   FIRST_POSITION,
   LAST_POSITION,
 } from '../../../features/customers/routePosition';
+import {joinLabels} from '../../../utils/joinLabels';
 import type {Option} from '../../ui';
 
 /** Lists the positions that a customer can take among `lineCustomers`, which are in route order. */
@@ -21,12 +22,10 @@ export const usePositionOptions = (
         .map(({id, name, address}, index) => ({
           value: id,
           label: t('customers.position.after', {name}),
-          description: [
+          description: joinLabels(
             t('customers.position.number', {number: index + 1}),
             address,
-          ]
-            .filter(Boolean)
-            .join(' · '),
+          ),
         }))
         .filter(option => option.value !== customerId),
     ],

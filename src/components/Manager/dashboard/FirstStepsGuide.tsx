@@ -1,11 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import type {FC, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   FIRST_STEPS,
   type FirstStep,
 } from '../../../features/dashboard/selectors';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
+import {spacing} from '../../../theme';
 import {
   Button,
   Card,
@@ -71,7 +73,7 @@ export const FirstStepsGuide: FC<Props> = ({steps}) => {
   };
 
   return FIRST_STEPS.map((step, index) => (
-    <Card key={step} isHighlighted={step === nextStep}>
+    <Card key={step} isHighlighted={step === nextStep} style={styles.card}>
       <Row gap="md">
         {steps[step] ? (
           <IconTile icon={Check} tone="success" />
@@ -100,3 +102,5 @@ export const FirstStepsGuide: FC<Props> = ({steps}) => {
     </Card>
   ));
 };
+
+const styles = StyleSheet.create({card: {gap: spacing.md}});

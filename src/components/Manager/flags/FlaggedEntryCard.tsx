@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
-import {AmountText, Card, Divider, ListRow} from '../../ui';
+import {AmountText, Card, Column, Divider, ListRow} from '../../ui';
 import {describeReviewEntry} from '../review/describeRecord';
 import {FlagCheck} from './FlagCheck';
 import {FlagExplanations} from './FlagExplanations';
@@ -39,9 +39,11 @@ export const FlaggedEntryCard: FC<{entry: Schemas['ReviewEntry']}> = memo(
           }
         />
         <Divider />
-        <FlagExplanations flags={entry.flags} />
-        {/* The list recycles this card, and a pending check must not move to another entry. */}
-        <FlagCheck key={entry.id} entry={entry} />
+        <Column gap="md">
+          <FlagExplanations flags={entry.flags} />
+          {/* The list recycles this card, and a pending check must not move to another entry. */}
+          <FlagCheck key={entry.id} entry={entry} />
+        </Column>
       </Card>
     );
   },

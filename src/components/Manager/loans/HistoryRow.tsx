@@ -53,7 +53,7 @@ export const HistoryRow = memo<{item: HistoryItem}>(({item}) => {
           {...kindProps}
           {...(isVoided && VOIDED_STYLE)}
           {...(proofKey && {icon: undefined})}
-          subtitle={[dateText, item.staffName].filter(Boolean).join(' · ')}
+          subtitle={joinLabels(dateText, item.staffName)}
           trailing={
             kind !== 'skip' && (
               <AmountText paise={item.amount} isStruckThrough={isVoided} />

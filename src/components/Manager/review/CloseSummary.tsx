@@ -3,6 +3,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {Divider, Figure, FigureRow, SummaryCard, Text} from '../../ui';
+import {formatVariance} from './formatVariance';
 import {VarianceBadge} from './VarianceBadge';
 
 /** The headline of a day: its variance once it is submitted, and its collection until then. */
@@ -51,7 +52,7 @@ export const CloseSummary: FC<{close: Schemas['CloseDetail']}> = ({close}) => {
       <Figure
         variant="display"
         label={t('day.variance')}
-        value={`${variance > 0 ? '+' : ''}${formatPaise(variance)}`}
+        value={formatVariance(variance)}
         trailing={<VarianceBadge variance={variance} />}
       />
       {varianceNote ? (

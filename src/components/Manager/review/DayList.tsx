@@ -103,7 +103,9 @@ export const DayList: FC<Props> = ({
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
-      ListHeaderComponent={header}
+      ListHeaderComponent={close && header}
+      // Without a close, `header` is a loading, empty or error state, which fills the list.
+      ListEmptyComponent={header}
     />
   );
 };

@@ -1,5 +1,6 @@
 import type {ListRenderItem} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
+import {useHasStatusBanner} from '../../../features/sync/useHasStatusBanner';
 import {useSyncRefresh} from '../../../features/sync/useSyncRefresh';
 import type {PagedQuery} from '../../../hooks/usePagedQuery';
 import {NextPageFooter} from '../../common/NextPageFooter';
@@ -17,21 +18,33 @@ export const PagedCardList = <Item extends {id: string}>({
   query,
   renderItem,
   emptyState,
-}: Props<Item>): ReactElement => (
-  <ScreenList
-    {...useSyncRefresh(query.refetch)}
-    data={query.data ?? []}
-    renderItem={renderItem}
-    keyExtractor={item => item.id}
-    onEndReached={query.loadNextPage}
-    ListHeaderComponent={
-      <>
-        <StatusBanners />
-        <QueryContent query={query}>
-          {items => items.length === 0 && emptyState}
-        </QueryContent>
-      </>
-    }
-    ListFooterComponent={<NextPageFooter query={query} />}
-  />
-);
+}: Props<Item>): ReactElement => {
+  const refreshProps = useSyncRefresh(query.refetch);
+  const hasBanner = useHasStatusBanner();
+  const items = query.data ?? [];
+  const isStale = query.isError && items.length > 0;
+  const queryState = (
+    <QueryContent query={query}>
+      {() => items.length === 0 && emptyState}
+    </QueryContent>
+  );
+  const banners = (
+    <>
+      <StatusBanners />
+      {isStale && queryState}
+    </>
+  );
+
+  return (
+    <ScreenList
+      {...refreshProps}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={item => item.id}
+      onEndReached={query.loadNextPage}
+      ListHeaderComponent={hasBanner || isStale ? banners : null}
+      ListEmptyComponent={queryState}
+      ListFooterComponent={<NextPageFooter query={query} />}
+    />
+  );
+};

@@ -4,6 +4,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {DayRecord} from '../../../features/review/dayRecords';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {joinLabels} from '../../../utils/joinLabels';
 import {VOIDED_STYLE} from '../../common/recordStyles';
 import {AmountText, Badge, ListRow} from '../../ui';
 import {describeRecord} from './describeRecord';
@@ -16,12 +17,11 @@ export const RecordRow: FC<Props> = ({record, onPress}) => {
   const {formatTime} = useDateFormat();
   const {title, detail, ...iconStyle} = describeRecord(t, record);
   const isVoided = record.voidedAt !== null;
-  const time = formatTime(record.recordedAt);
   return (
     <ListRow
       {...(isVoided ? VOIDED_STYLE : iconStyle)}
       title={title}
-      subtitle={detail ? `${detail} · ${time}` : time}
+      subtitle={joinLabels(detail, formatTime(record.recordedAt))}
       trailing={
         record.amount > 0 && (
           <AmountText paise={record.amount} isStruckThrough={isVoided} />

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {getErrorCode} from '../../../api/errors';
 import type {Schemas} from '../../../api/types';
 import {useReviewClose} from '../../../features/review/commands';
+import {isCheckPending} from '../../../features/review/dayRecords';
 import {useReviewDisabledReason} from '../../../features/review/useReviewDisabledReason';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
 import {
@@ -17,6 +18,7 @@ import {
   showToast,
   SummaryLine,
 } from '../../ui';
+import {formatVariance} from './formatVariance';
 
 const REJECT_REASONS = ['recount', 'entry', 'expense', 'proof'] as const;
 
@@ -31,8 +33,9 @@ export const ReviewActions: FC<{close: Close}> = ({close}) => {
   const disabledReason = useReviewDisabledReason(close.agentId);
   const command = useReviewClose();
   const [draft, setDraft] = useState<Draft | null>(null);
-  const {submissionId, totals, countedCash, variance, agentName} =
+  const {submissionId, totals, countedCash, variance, agentName, entries} =
     draft?.close ?? close;
+  const uncheckedCount = entries.filter(isCheckPending).length;
   const error = command.error && getErrorMessage(command.error);
 
   if (disabledReason) {
@@ -59,6 +62,7 @@ export const ReviewActions: FC<{close: Close}> = ({close}) => {
       if (getErrorCode(cause) === 'totals_changed') {
         setDraft(null);
       } else if (getErrorCode(cause) === 'already_reviewed') {
+        setDraft(null);
         showToast(getErrorMessage(cause), 'info');
       }
     }
@@ -102,10 +106,16 @@ export const ReviewActions: FC<{close: Close}> = ({close}) => {
           />
           <SummaryLine
             label={t('day.variance')}
-            value={formatPaise(variance)}
+            value={formatVariance(variance)}
             tone={variance === 0 ? 'success' : 'danger'}
           />
         </Column>
+        {uncheckedCount > 0 && (
+          <Banner
+            tone="warning"
+            message={t('dashboard.flagged', {count: uncheckedCount})}
+          />
+        )}
       </ConfirmDialog>
       <ReasonSheet
         isVisible={draft?.decision === 'rejected'}
