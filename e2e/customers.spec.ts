@@ -192,13 +192,15 @@ test("the Statement link lists the customer's entries", async ({
   openApp,
 }) => {
   await business.openDay();
-  const {receiptNo} = await business.addEntry();
+  await business.addEntry();
   const app = await openCustomers(openApp, business.head);
   await getRow(app, 'Meena Stores').click();
 
   await app.pressButton('Statement');
 
-  await expect(app.page.getByText(receiptNo)).toBeVisible();
+  await expect(
+    app.getText(app.t('reports.statement.balance', {amount: '₹4,500.00'})),
+  ).toBeVisible();
 });
 
 test('the Import button opens the import', async ({business, openApp}) => {
