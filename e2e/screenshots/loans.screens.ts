@@ -138,7 +138,7 @@ test('a new loan', async ({business, openApp}) => {
 test("an agent's view", async ({business, openApp}) => {
   const app = await startVisit(business, openApp);
   await app.page.route('**/history?*', () => {});
-  await app.pressButton(app.t('visit.collectionCard'));
+  await app.pressButton(app.t('collectionCard.title'));
   await scrollToHeading(app, 'loans.history.title');
   await captureScreen(app, '13-agent-loading');
 });

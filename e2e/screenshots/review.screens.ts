@@ -97,7 +97,7 @@ test('a rejected day in progress', async ({business, openApp}) => {
   await captureScreen(app, 'open-day');
   await app.pressButton(t('review.submitForAgent'));
   await app.fillField(t('day.countedCash'), '2500');
-  await app.pressButton(t('review.submit'));
+  await app.pressButton(t('day.submitForReview'));
   await expect(
     app.getText(t('validation.variance_note_required')),
   ).toBeVisible();

@@ -20,7 +20,7 @@ test('the first invitation', async ({server, openApp, language}) => {
   await app.fillField(t('staff.name'), 'Murugan K');
   await app.fillField(t('auth.phone'), '98400 12345');
   await app.pressButton(t('staff.submit.invite'));
-  await expect(app.getButton(t('staff.sendWhatsApp'))).toBeVisible();
+  await expect(app.getButton(t('receipt.sendByWhatsApp'))).toBeVisible();
   await captureScreen(app, 'invitation');
 });
 

@@ -8,7 +8,7 @@ test.describe('with the demo business', () => {
     const app = await openApp('+919000000003');
     await captureScreen(app, 'not-opened');
     await app.pressButton(app.t('today.openDay'));
-    await expect(app.getField(app.t('today.openingCash'))).toBeVisible();
+    await expect(app.getField(app.t('day.openingCash'))).toBeVisible();
     await app.pressButton(app.t('today.openDay'));
     await captureScreen(app, 'open-day-invalid');
   });

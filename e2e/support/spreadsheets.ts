@@ -12,7 +12,7 @@ export async function pickFile(app, buttonLabel, content, name) {
 
 export async function openImport(app) {
   await app.openTab(app.t('tabs.customers'));
-  await app.pressButton(app.t('customers.import'));
+  await app.pressButton(app.t('import.title'));
   return app;
 }
 

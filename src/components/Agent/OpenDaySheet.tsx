@@ -61,7 +61,7 @@ export const OpenDaySheet: FC<{onClose: () => void}> = ({onClose}) => {
         subtitle={t('today.openDayHint')}
         footer={footer}
         onClose={onClose}>
-        <FormAmountField name="openingCash" label={t('today.openingCash')} />
+        <FormAmountField name="openingCash" label={t('day.openingCash')} />
         <Row isWrapping>
           {PRESET_AMOUNTS.map(preset => (
             <Chip

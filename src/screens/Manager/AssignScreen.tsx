@@ -41,7 +41,7 @@ export const AssignScreen: FC<ManagerTabProps<'Assign'>> = ({navigation}) => {
           message={t('assign.emptyMessage')}>
           <Button
             icon={CirclePlus}
-            label={t('assign.addLine')}
+            label={t('lines.add')}
             disabledReason={readOnlyReason}
             onPress={() => navigation.navigate('LineForm')}
           />

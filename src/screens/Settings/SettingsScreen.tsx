@@ -65,7 +65,7 @@ export const SettingsScreen: FC = () => {
           subtitle={
             unsentCount > 0
               ? t('settings.unsentCount', {count: unsentCount})
-              : t('settings.allSent')
+              : t('sync.syncedTitle')
           }
           onPress={() => navigation.navigate('Sync')}
         />

@@ -61,7 +61,7 @@ export const StopBadges: FC<Props> = ({stop, isNext, syncState, style}) => {
   if (stop.overdueAmount > 0) {
     badges.push({
       tone: 'warning',
-      label: t('route.overdueAmount', {
+      label: t('loans.overdueAmount', {
         amount: formatPaise(stop.overdueAmount),
       }),
     });

@@ -43,7 +43,7 @@ export const TodayTotals: FC<Props> = ({totals, route}) => {
       <ListCard>
         <ListRow
           icon={Wallet}
-          title={t('today.cashInHand')}
+          title={t('day.cashInHand')}
           subtitle={t(
             hasCashMovements
               ? 'today.cashInHandWithMovements'

@@ -82,7 +82,7 @@ export const RecentEntries = memo<Props>(({account, editableDate}) => {
         <ListRow
           icon={CalendarDays}
           tone="brand"
-          title={t('visit.collectionCard')}
+          title={t('collectionCard.title')}
           onPress={() =>
             navigation.navigate('LoanAccount', {loanAccountId: account.id})
           }

@@ -36,7 +36,7 @@ export const CustomersHeader: FC<Props> = ({
           {hasCustomers && (
             <IconButton
               icon={FileSpreadsheet}
-              label={t('customers.import')}
+              label={t('import.title')}
               isDisabled={isReadOnly}
               onPress={() => navigation.navigate('Import')}
             />

@@ -25,7 +25,7 @@ export const NoCustomersState: FC = () => {
       <Button
         variant="outline"
         icon={FileSpreadsheet}
-        label={t('customers.import')}
+        label={t('import.title')}
         isDisabled={isReadOnly}
         onPress={() => navigation.navigate('Import')}
       />

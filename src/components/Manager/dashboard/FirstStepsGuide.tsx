@@ -45,7 +45,7 @@ export const FirstStepsGuide: FC<Props> = ({steps}) => {
   const importButton = (
     <Button
       variant="outline"
-      label={t('dashboard.steps.import')}
+      label={t('import.title')}
       onPress={() => navigate('Import')}
     />
   );

@@ -86,7 +86,7 @@ export const SubmitForAgentSheet: FC<Props> = ({close, onClose}) => {
             )}
             <Button
               icon={Send}
-              label={t('review.submit')}
+              label={t('day.submitForReview')}
               isLoading={command.isPending}
               onPress={form.submitForm}
             />

@@ -34,7 +34,7 @@ export const InvitationSheet: FC<Props> = ({member, onClose}) => {
     <>
       <Button
         icon={MessageCircle}
-        label={t('staff.sendWhatsApp')}
+        label={t('receipt.sendByWhatsApp')}
         onPress={() =>
           share.composeWhatsApp(phone, message).then(onClose, reportFailure)
         }
@@ -43,7 +43,7 @@ export const InvitationSheet: FC<Props> = ({member, onClose}) => {
         <Button
           variant="outline"
           icon={MessageSquareText}
-          label={t('staff.sendSms')}
+          label={t('receipt.sms')}
           onPress={() =>
             share.composeSms(phone, message).then(onClose, reportFailure)
           }
