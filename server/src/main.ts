@@ -4,6 +4,7 @@ import {createAppContext, createAppWithContext} from './app';
 import {createAppConfig, parseEnvironment} from './config';
 import {createLogger} from './createLogger';
 import {openDatabase} from './db/openDatabase';
+import {createHttpServer} from './http/createHttpServer';
 import {startPurgeSchedule} from './modules/account/purge';
 import {generateCode} from './modules/auth/codes';
 import {createSmtpCodeSender} from './modules/auth/codeSender';
@@ -51,7 +52,7 @@ async function main(): Promise<void> {
     getTimeMs: Date.now,
   });
 
-  const server = createAppWithContext(context).listen(
+  const server = createHttpServer(createAppWithContext(context)).listen(
     environment.PORT,
     environment.HOST,
   );

@@ -144,9 +144,10 @@ export function mountRoute(
   const parseBody = route.maxUploadBytes
     ? createUploadParser(appContext, route)
     : express.json({limit: MAX_JSON_BYTES});
+  const parsers = route.method === 'get' ? [] : [parseBody];
   const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
 
-  app[route.method](expressPath, parseBody, async (request, response) => {
+  app[route.method](expressPath, ...parsers, async (request, response) => {
     // No await separates these two calls, so the handler sees current staff and business rows.
     const context = authorizeRequest(appContext, route.access, request);
     const result = await runRoute(route, context, request);

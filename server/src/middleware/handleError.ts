@@ -40,8 +40,8 @@ export const handleError: ErrorRequestHandler = (
   const apiError = toApiError(error);
   const status = ERROR_STATUSES[apiError.code];
   if (status >= 500) {
-    // The request logger reports `err`.
-    response.err = error;
+    // The request logger reports it.
+    response.locals.error = {code: error.code, stack: error.stack};
   }
   if (apiError.details.retryAfterSeconds) {
     response.set('Retry-After', String(apiError.details.retryAfterSeconds));
