@@ -4,9 +4,12 @@ import {
   getLastRouteOrder,
   listRouteOrderShifts,
 } from '@dinavaravu/domain';
+import {sql} from 'drizzle-orm';
 import type {StaffContext} from '../../context';
 import {customerRepository, lineRepository} from '../../db/repositories';
 import {type CustomerRow, customers} from '../../db/schema';
+import {matchPlaceholders, prepareOnce} from '../../db/statements';
+import {createStamp} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {createAuditedWriter} from '../audit/auditedWriter';
 import {listCustomerLoans} from '../loanAccounts/queries';
@@ -16,6 +19,19 @@ import type {CustomerInput} from './schemas';
 
 const customerWriter = createAuditedWriter(customerRepository, 'customer');
 const listByLineId = customerRepository.prepareLookup(customers.lineId);
+
+// One insertion can shift every customer of a line.
+const getRouteOrderUpdate = prepareOnce(db =>
+  db
+    .update(customers)
+    .set({
+      routeOrder: sql`${sql.placeholder('routeOrder')}`,
+      changeSequence: sql`${sql.placeholder('changeSequence')}`,
+      updatedAt: sql`${sql.placeholder('updatedAt')}`,
+    })
+    .where(matchPlaceholders(customers.businessId, customers.id))
+    .prepare(),
+);
 
 export function listLineCustomers(
   context: StaffContext,
@@ -35,8 +51,10 @@ function reserveRouteOrder(
   const lineCustomers = listLineCustomers(context, line.id);
   const routeOrder = requestedOrder ?? getLastRouteOrder(lineCustomers) + 1;
   for (const shift of listRouteOrderShifts(lineCustomers, {id, routeOrder})) {
-    customerRepository.updateRow(context, shift.id, {
-      routeOrder: shift.routeOrder,
+    getRouteOrderUpdate(context.db).run({
+      ...shift,
+      ...createStamp(context),
+      businessId: line.businessId,
     });
   }
   return routeOrder;
