@@ -47,6 +47,11 @@ function roundPosition(position: Position): Position {
   };
 }
 
+/** Milliseconds do not compress either. */
+function truncateToSeconds(timestamp: string): string {
+  return timestamp.replace(/\.\d+Z$/, '.000Z');
+}
+
 /** Holds the entry back from its first send, because a payload never changes once it is sent. */
 const attachPosition =
   (sequence: number, onPosition?: PositionListener): AppThunk<Promise<void>> =>
@@ -92,7 +97,7 @@ export const recordEntry =
     }
     const payload = {
       ...values,
-      recordedAt: dispatch(createTimestamp()),
+      recordedAt: truncateToSeconds(dispatch(createTimestamp())),
       receiptNo:
         values.kind === 'skip'
           ? null

@@ -50,9 +50,9 @@ export function buildEntryValues(
 ): Omit<EntryValues, 'daySessionId'> {
   const figures = {
     loanAccountId: account.id,
+    outstandingBefore: account.outstanding,
     kind,
     dueAmount,
-    outstandingBefore: account.outstanding,
   };
   if (kind === 'skip') {
     return {
