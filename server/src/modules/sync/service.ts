@@ -27,6 +27,16 @@ function omitEmptyCollections(collections: Collections): Partial<Collections> {
   );
 }
 
+export function issueCursor(context: StaffContext, scopeHash: string): string {
+  return encodeCursor({
+    epoch: context.serverEpoch,
+    sequence: context.business.changeSequence,
+    date: context.today,
+    staffHash: hashStaff(context),
+    scopeHash,
+  });
+}
+
 export function pullChanges(context: StaffContext, since?: string): Pull {
   const {serverEpoch, now, today, business} = context;
   context.syncActivity.recordSync(context.staff, now);
@@ -49,13 +59,7 @@ export function pullChanges(context: StaffContext, since?: string): Pull {
   const hasBusinessChanged =
     isFullSnapshot || business.settingsSequence > sinceSequence;
   return {
-    cursor: encodeCursor({
-      epoch: serverEpoch,
-      sequence: business.changeSequence,
-      date: today,
-      staffHash: hashStaff(context),
-      scopeHash,
-    }),
+    cursor: issueCursor(context, scopeHash),
     serverEpoch,
     serverTime: now,
     isFullSnapshot,
