@@ -1,7 +1,7 @@
 export type Coordinates = {lat: number; lng: number};
 
 const EARTH_RADIUS_METERS = 6_371_000;
-export const MAX_VISIT_DISTANCE_METERS = 300;
+const MAX_VISIT_DISTANCE_METERS = 300;
 
 const toRadians = (degrees: number): number => (degrees * Math.PI) / 180;
 

@@ -6,7 +6,7 @@ import {
   text,
 } from 'drizzle-orm/sqlite-core';
 
-export const AUDIT_ENTITY_TYPES = [
+const AUDIT_ENTITY_TYPES = [
   'business',
   'staff',
   'line',
@@ -24,7 +24,7 @@ export const AUDIT_ENTITY_TYPES = [
 ] as const;
 
 /** `refuse` and `refuse_void` record a field record that the server did not store. */
-export const AUDIT_ACTIONS = [
+const AUDIT_ACTIONS = [
   'create',
   'update',
   'delete',

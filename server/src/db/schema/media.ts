@@ -10,5 +10,3 @@ export const media = sqliteTable(
     index('media_content').on(table.businessId, table.sha256),
   ],
 );
-
-export type MediaRow = typeof media.$inferSelect;

@@ -44,7 +44,7 @@ function describeFoundEntries(
   }));
 }
 
-function describeUnclaimedCredit({
+function describeUnmatchedCredit({
   date,
   amount,
   narration,
@@ -112,7 +112,7 @@ export function matchEntries(
     ({upiMatchStatus}) =>
       upiMatchStatus === null || upiMatchStatus === 'not_in_statement',
   );
-  const unclaimedCredits = credits.filter(
+  const unmatchedCredits = credits.filter(
     credit => !entriesByCredit.has(credit) && isUpiNarration(credit.narration),
   );
   const items = [
@@ -120,7 +120,7 @@ export function matchEntries(
       describeFoundEntries(credit, group),
     ),
     ...missingEntries.map(describeMissingEntry),
-    ...unclaimedCredits.map(describeUnclaimedCredit),
+    ...unmatchedCredits.map(describeUnmatchedCredit),
   ];
   return {
     items: items.sort((first, second) => first.date.localeCompare(second.date)),
