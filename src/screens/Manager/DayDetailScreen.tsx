@@ -96,7 +96,7 @@ export const DayDetailScreen: FC<AppScreenProps<'DayDetail'>> = ({
       <DayList
         {...refreshProps}
         close={close}
-        header={reconciliation}
+        summary={reconciliation}
         onOpenRecord={id => navigation.setParams({recordId: id})}
       />
       {record && (

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {Badge, Card, ProgressBar, Row, Text} from '../../ui';
-import {AgentHeading} from '../review/AgentHeading';
+import {AgentAmountRow} from '../review/AgentAmountRow';
 import {describeDayStatus} from '../review/describeDayStatus';
 
 type Props = {
@@ -19,7 +19,7 @@ export const AgentCard: FC<Props> = ({agent, nowMs, onPress}) => {
   const {visitedCount, customerCount, skippedCount, noLocationCount} = agent;
   return (
     <Card onPress={onPress}>
-      <AgentHeading
+      <AgentAmountRow
         name={agent.name}
         subtitle={
           agent.lastSyncedAt

@@ -5,7 +5,7 @@ import type {Schemas} from '../../../api/types';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {Badge, Card, Row} from '../../ui';
-import {AgentHeading} from './AgentHeading';
+import {AgentAmountRow} from './AgentAmountRow';
 import {describeDayStatus} from './describeDayStatus';
 import {VarianceBadge} from './VarianceBadge';
 
@@ -22,7 +22,7 @@ export const CloseCard: FC<Props> = memo(({close, today}) => {
     close.isSelfApproved || (close.status === 'open' && !isNeverClosed);
   return (
     <Card onPress={() => navigate('DayDetail', {daySessionId: close.id})}>
-      <AgentHeading
+      <AgentAmountRow
         name={close.agentName}
         subtitle={
           close.date === today ? t('common.today') : formatDay(close.date)

@@ -30,7 +30,8 @@ const EMPTY_ICONS = {
 
 type Props = {
   close: Schemas['CloseDetail'] | undefined;
-  header: ReactElement;
+  /** The day's reconciliation. Without `close` it is a loading, empty or error state, which fills the list. */
+  summary: ReactElement;
   isRefreshing: boolean;
   onRefresh: () => void;
   onOpenRecord: (recordId: string) => void;
@@ -39,7 +40,7 @@ type Props = {
 /** A day's exceptions, then its entries, expenses or photos. */
 export const DayList: FC<Props> = ({
   close,
-  header,
+  summary,
   onOpenRecord,
   ...refreshProps
 }) => {
@@ -103,9 +104,8 @@ export const DayList: FC<Props> = ({
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
-      ListHeaderComponent={close && header}
-      // Without a close, `header` is a loading, empty or error state, which fills the list.
-      ListEmptyComponent={header}
+      ListHeaderComponent={close && summary}
+      ListEmptyComponent={summary}
     />
   );
 };

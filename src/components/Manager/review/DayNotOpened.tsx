@@ -2,13 +2,12 @@ import Lock from 'lucide-react-native/icons/lock';
 import Phone from 'lucide-react-native/icons/phone';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../../hooks/useServices';
-import {formatPhone} from '../../../utils/phone';
-import {Button, EmptyState, showToast} from '../../ui';
+import {useDialer} from '../../common/useDialer';
+import {Button, EmptyState} from '../../ui';
 
 export const DayNotOpened: FC<{phone?: string | null}> = ({phone}) => {
   const {t} = useTranslation();
-  const {share} = useServices();
+  const openDialer = useDialer();
   return (
     <EmptyState
       icon={Lock}
@@ -18,16 +17,7 @@ export const DayNotOpened: FC<{phone?: string | null}> = ({phone}) => {
         <Button
           icon={Phone}
           label={t('review.callAgent')}
-          onPress={() =>
-            share
-              .openDialer(phone)
-              .catch(() =>
-                showToast(
-                  t('customers.callFailed', {phone: formatPhone(phone)}),
-                  'danger',
-                ),
-              )
-          }
+          onPress={() => openDialer(phone)}
         />
       ) : null}
     </EmptyState>

@@ -11,7 +11,7 @@ type Props = {
 };
 
 /** The first row of a card about one agent's day. */
-export const AgentHeading: FC<Props> = ({
+export const AgentAmountRow: FC<Props> = ({
   name,
   subtitle,
   amount,
