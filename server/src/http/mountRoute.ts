@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import express, {
   type Express,
   type Request,
@@ -49,7 +50,11 @@ function getUploadedFile({file}: Request): UploadedFile {
       'The multipart field "file" is required.',
     );
   }
-  return {fileName: file.originalname, content: file.buffer};
+  // React Native's FormData percent-encodes the name. `unescape` accepts a bare % too.
+  return {
+    fileName: querystring.unescape(file.originalname),
+    content: file.buffer,
+  };
 }
 
 function runRoute(
