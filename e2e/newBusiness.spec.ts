@@ -135,7 +135,7 @@ test('a new business runs from its creation to a void after approval', async ({
   await chooseDaySection(agent, 'close');
   await submitClose(agent, '1500');
 
-  await expect(getFigure(head, 'Expected cash')).toContainText('₹1,500.00');
+  await expect(getFigure(head, 'Counted')).toContainText('₹1,500.00');
   await approveClose(head);
   await expect(head.getText('Murugan’s day approved')).toBeVisible();
 
