@@ -10,7 +10,7 @@ type ProofFields = {id: string} & Partial<
 
 type EntryAnnotations = Pick<
   EntryRow,
-  'flags' | 'flagsCheckedAt' | 'flagsCheckedBy' | 'upiMatchStatus'
+  'flags' | 'flagsCheckedAt' | 'flagsCheckedBy'
 >;
 
 const listByProofKey = entryRepository.prepareLookup(entries.proofKey);

@@ -1,3 +1,4 @@
+import type {UpiMatchStatus} from '@dinavaravu/domain';
 import {
   and,
   between,
@@ -18,7 +19,7 @@ import {
   type ReconciliationStatus,
   staff,
 } from '../../db/schema';
-import {prepareOnce} from '../../db/statements';
+import {matchPlaceholders, prepareOnce} from '../../db/statements';
 import type {BusinessContext} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {type Page, type PageQuery, readPage} from '../../http/paging';
@@ -80,6 +81,23 @@ export function insertItem(
   item: Omit<ReconciliationItemRow, 'businessId'>,
 ): void {
   getItemInsert(db).run({businessId: business.id, ...item});
+}
+
+const getStatusUpdate = prepareOnce(db =>
+  db
+    .update(entries)
+    .set({upiMatchStatus: sql`${sql.placeholder('status')}`})
+    .where(matchPlaceholders(entries.businessId, entries.id))
+    .prepare(),
+);
+
+/** The status is not synced, so it does not stamp the entry. */
+export function setUpiMatchStatus(
+  {db, business}: BusinessContext,
+  id: string,
+  status: UpiMatchStatus,
+): void {
+  getStatusUpdate(db).run({businessId: business.id, id, status});
 }
 
 export function listReconciliations(

@@ -7,10 +7,9 @@ import {runInTransaction} from '../../db/transaction';
 import type {UploadedFile} from '../../http/defineRoute';
 import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
 import {runExclusively} from '../../runExclusively';
-import {annotateEntry} from '../entries/proofFlags';
 import {assertWritable} from '../subscription/service';
 import {matchEntries, type MatchItem} from './matchEntries';
-import {insertItem, listUpiEntries} from './queries';
+import {insertItem, listUpiEntries, setUpiMatchStatus} from './queries';
 import {readStatement, type Statement} from './readStatement';
 import type {Reconciliation} from './schemas';
 
@@ -72,7 +71,7 @@ function storeResult(
       status !== 'no_entry' &&
       status !== statusesByEntryId.get(entryId)
     ) {
-      annotateEntry(context, entryId, {upiMatchStatus: status});
+      setUpiMatchStatus(context, entryId, status);
     }
   });
   return reconciliation;
