@@ -33,6 +33,17 @@ test('the denomination count is sent with the close', async ({
   });
 });
 
+test('closing the note count keeps its total', async ({business, openApp}) => {
+  const app = await openApp(business.agent.staff.phone);
+  await openDaySection(app, 'close');
+  await app.pressButton('Count notes');
+  await app.pressButton('Increase ₹500 notes');
+
+  await app.pressButton('Close');
+
+  await expect(app.getField('Counted cash')).toHaveValue('500');
+});
+
 test('the counted cash survives a restart', async ({business, openApp}) => {
   const app = await openApp(business.agent.staff.phone);
   await openDaySection(app, 'close');

@@ -1,5 +1,9 @@
 import {buildDaySessionId} from '@dinavaravu/domain';
-import {addBorrowers, getFigure} from './support/collection';
+import {
+  addBorrowers,
+  addBorrowerWithNothingDue,
+  getFigure,
+} from './support/collection';
 import {expect, test} from './support/fixtures';
 
 test('an agent opens the day with the opening cash', async ({
@@ -48,6 +52,21 @@ test('a finished route leads to the day close', async ({business, openApp}) => {
   await app.pressButton('Close day');
 
   await expect(app.getField('Counted cash')).toBeVisible();
+});
+
+test('a finished route says why a customer is still pending', async ({
+  business,
+  openApp,
+}) => {
+  await addBorrowerWithNothingDue(business);
+  await business.openDay();
+  await business.addEntry();
+
+  const app = await openApp(business.agent.staff.phone);
+
+  await expect(
+    app.getText(app.t('route.finishedNotDue', {count: 1})),
+  ).toBeVisible();
 });
 
 test('an unclosed earlier day is linked from Today', async ({

@@ -1,5 +1,7 @@
+import {lapseSubscription} from '../server/test/support/businessEvents';
 import {
   addBorrowers,
+  causeRenderError,
   getStopRow,
   listEntries,
   startVisit,
@@ -7,6 +9,7 @@ import {
   waitForEntries,
 } from './support/collection';
 import {expect, test} from './support/fixtures';
+import {collectOffline} from './support/settings';
 
 const SAVE_LABEL = 'Save ₹500.00 cash';
 
@@ -125,4 +128,33 @@ test('GPS never answers: the entry saves at once, without a location', async ({
   await expect(app.getText('received from Meena Stores')).toBeVisible();
   expect(await listEntries(business)).toEqual([]);
   await waitForEntries(business, [{lat: null, flags: ['no_location']}]);
+});
+
+test('a restart after a render error sends the unsent entry', async ({
+  business,
+  openApp,
+}) => {
+  const app = await collectOffline(business, openApp);
+  await causeRenderError(app);
+
+  await app.pressButton(app.t('common.restart'));
+  await app.setOffline(false);
+
+  await waitForEntries(business, [{amount: 50_000}]);
+});
+
+test('after a lapse a visit can be read but not saved', async ({
+  business,
+  openApp,
+}) => {
+  await business.openDay();
+  lapseSubscription(business);
+  const app = await openApp(business.agent.staff.phone);
+
+  await app.pressButton(app.t('today.viewRoute'));
+  await getStopRow(app).click();
+
+  await expect(app.getText('Last 5 entries')).toBeVisible();
+  await expect(app.getText(app.t('sync.lapsedTitle'))).toBeVisible();
+  await expect(app.getButton(SAVE_LABEL)).toBeHidden();
 });

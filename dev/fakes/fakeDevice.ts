@@ -20,6 +20,8 @@ export type FakeDevice = {
   position: Position | null | 'unresponsive';
   cameraOutcome: 'captured' | 'cancelled' | 'failed' | 'unresponsive';
   isDiskFull: boolean;
+  /** The map throws while it renders. */
+  hasMapError: boolean;
   hasWhatsApp: boolean;
   shownPrompts: PermissionName[];
   settingsOpenCount: number;
@@ -47,6 +49,7 @@ export function createFakeDevice(
     },
     cameraOutcome: 'captured',
     isDiskFull: false,
+    hasMapError: false,
     hasWhatsApp: true,
     shownPrompts: [],
     settingsOpenCount: 0,

@@ -2,6 +2,7 @@ import {useState, type FC, type MouseEvent} from 'react';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 import type {MapService, MapViewProps} from '../../src/services/map';
 import {colors, getFontFamily} from '../../src/theme';
+import type {FakeDevice} from './fakeDevice';
 import {createProjection, type Size} from './mapProjection';
 
 const PIN_SIZE = 30;
@@ -103,8 +104,14 @@ const FakeMapView: FC<MapViewProps> = ({
 };
 
 /** Draws the pins at their coordinates, over streets that are only decoration. */
-export function createFakeMap(): MapService {
-  return {MapView: FakeMapView};
+export function createFakeMap(device: FakeDevice): MapService {
+  const MapView: FC<MapViewProps> = props => {
+    if (device.hasMapError) {
+      throw new Error('The map did not render: hasMapError is true.');
+    }
+    return <FakeMapView {...props} />;
+  };
+  return {MapView};
 }
 
 const styles = StyleSheet.create({

@@ -38,7 +38,7 @@ export async function createPreviewServices(
     camera: createFakeCamera(device, files),
     documents: createFakeDocuments(),
     location: createFakeLocation(device, clock),
-    map: createFakeMap(),
+    map: createFakeMap(device),
     network: createFakeNetwork(apiBaseUrl),
     permissions: createFakePermissions(device),
     preferences: createFakePreferences(backingMap),

@@ -1,4 +1,10 @@
 import {buildDaySessionId} from '@dinavaravu/domain';
+import {lapseSubscription} from '../../server/test/support/businessEvents';
+import {
+  addBorrowerWithNothingDue,
+  causeRenderError,
+  getStopRow,
+} from '../support/collection';
 import {captureScreen, expect, test} from './support/fixtures';
 
 test.describe('with the demo business', () => {
@@ -24,6 +30,7 @@ test.describe('with the demo business', () => {
 test('from a finished route to approval', async ({business, openApp}) => {
   await business.openDay();
   await business.addEntry();
+  await addBorrowerWithNothingDue(business);
   const app = await openApp(business.agent.staff.phone);
   const captureStatus = async status => {
     await app.page.reload();
@@ -33,6 +40,8 @@ test('from a finished route to approval', async ({business, openApp}) => {
     await captureScreen(app, status);
   };
   await captureScreen(app, 'route-finished');
+  await app.pressButton(app.t('route.closeDay'));
+  await captureScreen(app, 'route-finished-close');
   await business.submitDay();
   await captureStatus('submitted');
   await business.reviewDay('rejected');
@@ -53,4 +62,18 @@ test('no lines and an unclosed day', async ({business, openApp}) => {
   await captureScreen(app, 'no-lines-earlier-day');
   await app.openTab(app.t('tabs.route'));
   await captureScreen(app, 'no-lines-route');
+});
+
+test('a lapse, then a render error', async ({business, openApp}) => {
+  await business.openDay();
+  lapseSubscription(business);
+  const app = await openApp(business.agent.staff.phone);
+  await captureScreen(app, 'lapsed');
+  await app.pressButton(app.t('today.viewRoute'));
+  await captureScreen(app, 'lapsed-route');
+  await getStopRow(app).click();
+  await captureScreen(app, 'lapsed-visit');
+  await app.pressButton(app.t('common.back'));
+  await causeRenderError(app);
+  await captureScreen(app, 'render-error');
 });

@@ -35,6 +35,12 @@ export async function addBorrowers(business, ...names) {
   }
 }
 
+/** A loan that starts on the fixture's date has its first due on the next one. */
+export async function addBorrowerWithNothingDue(business) {
+  const customer = await business.addCustomer({name: 'Kannan Cycles'});
+  await business.addLoan({customerId: customer.id, startDate: '2027-01-08'});
+}
+
 /** Taps one point twice. The second tap lands on whatever the first one has put there. */
 export async function tapTwice(app, control, resultOfFirstTap) {
   await control.click({trial: true});
@@ -60,4 +66,14 @@ export async function tapTwice(app, control, resultOfFirstTap) {
     },
     [point, resultOfFirstTap],
   );
+}
+
+/** Opens a map that throws, and removes that expected error from `app.errors`. */
+export async function causeRenderError(app) {
+  await app.updateDevice({hasMapError: true});
+  await app.pressButton(app.t('route.showMap'));
+  await expect(app.getText(app.t('common.crashTitle'))).toBeVisible();
+  expect(app.errors.splice(0)).toEqual([
+    expect.stringContaining('hasMapError'),
+  ]);
 }
