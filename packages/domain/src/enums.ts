@@ -77,6 +77,7 @@ export const UPI_MATCH_STATUSES = [
   'amount_differs',
   'not_in_statement',
 ] as const;
+export type UpiMatchStatus = (typeof UPI_MATCH_STATUSES)[number];
 
 /** What a column of an imported file can hold, in the order of the template. */
 export const IMPORT_FIELDS = [
