@@ -10,6 +10,12 @@ import {
 } from './support/settings';
 
 const NEW_PHONE = '+919000000099';
+const DELETION_NOTICE = 'This business will be erased after 7 Feb 2027';
+
+const requestDeletion = ({owner}) =>
+  owner
+    .put('/business-deletion', {businessName: 'Sri Lakshmi Finance'})
+    .expect(200);
 
 test('the privacy notice opens offline, before sign-in', async ({openApp}) => {
   const app = await openApp();
@@ -114,21 +120,31 @@ test('a person without a business deletes their number', async ({
   expect(listTablesContaining(server, NEW_PHONE)).toEqual([]);
 });
 
-test('an owner deletes the business by typing its name, then undoes that', async ({
+test('an owner deletes the business by typing its name', async ({
   business,
   openApp,
 }) => {
   const app = await openApp(business.owner.staff.phone);
   await openSetting(app, 'Delete business');
   await app.fillField(app.t('account.typeName'), 'sri lakshmi finance');
+
   await app.pressButton('Delete business');
-  const notice = app.getText('This business will be erased after 7 Feb 2027');
-  await expect(notice).toBeVisible();
+
+  await expect(app.getText(DELETION_NOTICE)).toBeVisible();
+});
+
+test('an owner undoes the deletion of the business', async ({
+  business,
+  openApp,
+}) => {
+  await requestDeletion(business);
+  const app = await openApp(business.owner.staff.phone);
+  await openSetting(app, 'Delete business');
 
   await app.pressButton('Undo deletion');
 
   await expect(app.getButton('Sign out')).toBeVisible();
-  await expect(notice).toHaveCount(0);
+  await expect(app.getText(DELETION_NOTICE)).toHaveCount(0);
 });
 
 test('an entry recorded before the business was deleted still syncs', async ({
@@ -136,9 +152,7 @@ test('an entry recorded before the business was deleted still syncs', async ({
   openApp,
 }) => {
   const app = await collectOffline(business, openApp);
-  await business.owner.put('/business-deletion', {
-    businessName: 'Sri Lakshmi Finance',
-  });
+  await requestDeletion(business);
 
   await app.setOffline(false);
 

@@ -1,3 +1,4 @@
+import {deactivateStaff} from '../server/test/support/businessEvents';
 import {getBody} from '../server/test/support/responses';
 import {expect, test} from './support/fixtures';
 import {openSetting, pressRow} from './support/settings';
@@ -100,7 +101,7 @@ test('a number that is already on the staff is refused beside its field', async 
   await expect(app.getText(app.t('errors.phone_in_use'))).toBeVisible();
 });
 
-test('an owner deactivates an agent and reactivates them', async ({
+test('an owner deactivates an agent who holds a line', async ({
   business,
   openApp,
 }) => {
@@ -109,8 +110,16 @@ test('an owner deactivates an agent and reactivates them', async ({
   await pressRow(app, 'Test agent');
   await pressRow(app, 'Deactivate');
   await expect(app.getText('Give this line to another agent')).toBeVisible();
+
   await app.pressButton('Deactivate');
+
   await expect(app.getText('2 active')).toBeVisible();
+});
+
+test('an owner reactivates an agent', async ({business, openApp}) => {
+  await deactivateStaff(business, business.agent);
+  const app = await openApp(business.owner.staff.phone);
+  await openSetting(app, 'Staff');
 
   await pressRow(app, 'Test agent');
   await app.pressButton('Reactivate');
