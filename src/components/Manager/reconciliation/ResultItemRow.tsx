@@ -27,18 +27,20 @@ export const ResultItemRow = memo(({item, onOpenDay}: Props) => {
   return (
     <ListRow
       {...STATUS_STYLES[status]}
-      title={
-        item.customerName ?? item.reference ?? t('reconciliation.upiCredit')
-      }
+      title={item.customerName ?? t('reconciliation.upiCredit')}
       subtitle={joinLabels(formatDayMonth(item.date), item.agentName)}
       trailing={
         <AmountText paise={item.amount} isStruckThrough={Boolean(voidedAt)} />
       }
       onPress={daySessionId ? () => onOpenDay(daySessionId) : undefined}>
-      <Text variant="caption" tone="secondary">
-        {item.narration ??
-          t('reconciliation.reference', {reference: item.reference})}
-      </Text>
+      {item.reference !== null && (
+        <Text variant="caption" tone="secondary">
+          {t('reconciliation.reference', {reference: item.reference})}
+        </Text>
+      )}
+      {item.narration !== null && (
+        <Text variant="caption">{item.narration}</Text>
+      )}
       {recordedAmount !== null && entryCount !== 1 && (
         <Text variant="caption">
           {t('reconciliation.sharedTransfer', {
