@@ -106,6 +106,8 @@ async function voidApprovedEntry(owner) {
   await owner.pressButton('Void entry');
   await owner.chooseOption('Wrong customer');
   await owner.pressButton('Void entry');
+  await expect(owner.getText('Void this entry?')).toBeHidden();
+  await owner.pressButton('Close');
 }
 
 test('a new business runs from its creation to a void after approval', async ({
