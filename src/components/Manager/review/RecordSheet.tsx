@@ -47,7 +47,22 @@ export const RecordSheet: FC<Props> = ({record, isVoidable, onClose}) => {
     });
 
   return (
-    <BottomSheet isVisible title={title} onClose={onClose}>
+    <BottomSheet
+      isVisible
+      title={title}
+      footer={
+        isVoidable &&
+        !record.voidedAt && (
+          <Button
+            variant="danger"
+            icon={Ban}
+            label={t(`receipt.void.confirm.${record.type}`)}
+            disabledReason={readOnlyReason}
+            onPress={() => setIsVoiding(true)}
+          />
+        )
+      }
+      onClose={onClose}>
       <Row gap="md">
         <Column isFlexible>
           {!isSkip && (
@@ -73,15 +88,6 @@ export const RecordSheet: FC<Props> = ({record, isVoidable, onClose}) => {
       <RecordNotes record={record} />
       {record.type === 'entry' && (
         <EntryDetails entry={record} onLeave={onClose} />
-      )}
-      {isVoidable && !record.voidedAt && (
-        <Button
-          variant="danger"
-          icon={Ban}
-          label={t(`receipt.void.confirm.${record.type}`)}
-          disabledReason={readOnlyReason}
-          onPress={() => setIsVoiding(true)}
-        />
       )}
       <VoidSheet
         isVisible={isVoiding}
