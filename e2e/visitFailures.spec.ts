@@ -158,3 +158,21 @@ test('after a lapse a visit can be read but not saved', async ({
   await expect(app.getText(app.t('sync.lapsedTitle'))).toBeVisible();
   await expect(app.getButton(SAVE_LABEL)).toBeHidden();
 });
+
+test('a repeated Save scrolls to the same error again', async ({
+  business,
+  openApp,
+}) => {
+  const app = await startVisit(business, openApp);
+  const error = app.getText(app.t('validation.proof_required'));
+  await app.chooseOption('UPI');
+  await app.fillField('UPI reference', '700812345678');
+  await app.pressButton('Save ₹500.00 UPI');
+  await expect(error).toBeInViewport();
+  await app.page.setViewportSize({width: 320, height: 480});
+  await expect(error).not.toBeInViewport();
+
+  await app.pressButton('Save ₹500.00 UPI');
+
+  await expect(error).toBeInViewport();
+});

@@ -1,3 +1,4 @@
+import {FormikContext} from 'formik';
 import {
   useContext,
   useEffect,
@@ -22,7 +23,7 @@ export type FieldProps = {
   error?: string | null;
 };
 
-/** Puts a label above a control and a hint or an error under it. A new error scrolls into view. */
+/** Puts a label above a control and a hint or an error under it. An error scrolls into view when it appears and on each submit. */
 export const Field: FC<PropsWithChildren<FieldProps>> = ({
   label,
   isLabelHidden,
@@ -34,12 +35,13 @@ export const Field: FC<PropsWithChildren<FieldProps>> = ({
   const {t} = useTranslation();
   const fieldRef = useRef<View>(null);
   const revealField = useContext(RevealFieldContext);
+  const submitCount = useContext(FormikContext)?.submitCount;
 
   useEffect(() => {
     if (error && fieldRef.current) {
       revealField(fieldRef.current);
     }
-  }, [error, revealField]);
+  }, [error, revealField, submitCount]);
 
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
