@@ -1,6 +1,6 @@
-import en from './en';
+import en from './en.json';
 import {createI18n} from './i18n';
-import ta from './ta';
+import ta from './ta.json';
 
 const ALLOWED_LATIN_WORDS =
   'CSV Dinavaravu Language MB OTP PDF SMS UPI UTF UTR xls xlsx'.split(' ');

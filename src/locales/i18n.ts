@@ -5,8 +5,8 @@ import {
   type i18n,
   type ParseKeys,
 } from 'i18next';
-import en from './en';
-import ta from './ta';
+import en from './en.json';
+import ta from './ta.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

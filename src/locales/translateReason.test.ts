@@ -1,6 +1,6 @@
-import en from './en';
+import en from './en.json';
 import {createI18n} from './i18n';
-import ta from './ta';
+import ta from './ta.json';
 import {translateReason} from './translateReason';
 
 test('a preset rejection written in English is read in Tamil', () => {

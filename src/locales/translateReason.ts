@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
-import en from './en';
-import ta from './ta';
+import en from './en.json';
+import ta from './ta.json';
 
 const listKeysByText = (
   section: string,
