@@ -106,7 +106,7 @@ test('a rejected earlier day is corrected and submitted again', async ({
 
   await getRow(app, 'Meena Stores').click();
   await app.pressButton(app.t('receipt.voidLink'));
-  await app.chooseOption(app.t('receipt.void.reason.wrongAmount'));
+  await app.chooseOption(app.t('presetReason.wrongAmount'));
   await app.pressButton(app.t('receipt.void.confirm.entry'));
   await app.pressButton('Back');
   await getRow(app, 'Meena Stores').click();

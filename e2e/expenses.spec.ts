@@ -33,7 +33,7 @@ test('a voided expense returns to the cash in hand', async ({app}) => {
 
   await getRow(app, 'Fuel').click();
   await app.pressButton('Void this record');
-  await app.chooseOption(app.t('receipt.void.reason.wrongAmount'));
+  await app.chooseOption(app.t('presetReason.wrongAmount'));
   await app.pressButton(app.t('receipt.void.confirm.expense'));
   await app.pressButton('Close');
 

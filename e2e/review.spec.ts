@@ -191,13 +191,11 @@ test('an agent reads in Tamil a preset rejection chosen in English', async ({
   const head = await openApp(business.head.staff.phone);
   await openClose(head);
   await head.pressButton('Reject');
-  await head.chooseOption(head.t('review.rejectReason.recount'));
+  await head.chooseOption(head.t('presetReason.recount'));
   await head.pressButton('Reject');
   await expect(head.getButton('Submit for the agent')).toBeVisible();
 
   const agent = await openApp(business.agent.staff.phone, {language: 'ta'});
 
-  await expect(
-    agent.getText(agent.t('review.rejectReason.recount')),
-  ).toBeVisible();
+  await expect(agent.getText(agent.t('presetReason.recount'))).toBeVisible();
 });

@@ -32,7 +32,7 @@ test.describe('with the demo business', () => {
     await captureScreen(app, 'receipt');
 
     await app.pressButton(t('receipt.voidLink'));
-    await app.chooseOption(t('receipt.void.reason.wrongAmount'));
+    await app.chooseOption(t('presetReason.wrongAmount'));
     await captureScreen(app, 'receipt-void-sheet');
     await app.pressButton(t('receipt.void.confirm.entry'));
     await captureScreen(app, 'receipt-voided');

@@ -1,4 +1,5 @@
 import {readFileSync} from 'node:fs';
+import {PRESET_REASONS} from '@dinavaravu/domain';
 import {createInstance} from 'i18next';
 
 export function createTranslator(language) {
@@ -9,7 +10,14 @@ export function createTranslator(language) {
   const i18n = createInstance();
   i18n.init({
     lng: language,
-    resources: {[language]: {translation: JSON.parse(readFileSync(fileUrl))}},
+    resources: {
+      [language]: {
+        translation: {
+          ...JSON.parse(readFileSync(fileUrl)),
+          presetReason: PRESET_REASONS[language],
+        },
+      },
+    },
     interpolation: {escapeValue: false},
   });
   return i18n.t;

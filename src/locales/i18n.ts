@@ -1,4 +1,4 @@
-import {formatCount, type Language} from '@dinavaravu/domain';
+import {formatCount, type Language, PRESET_REASONS} from '@dinavaravu/domain';
 import {
   createInstance,
   type FormatterModule,
@@ -8,9 +8,14 @@ import {
 import en from './en.json';
 import ta from './ta.json';
 
+const resources = {
+  en: {translation: {...en, presetReason: PRESET_REASONS.en}},
+  ta: {translation: {...ta, presetReason: PRESET_REASONS.ta}},
+};
+
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: {translation: typeof en};
+    resources: typeof resources.en;
   }
 }
 
@@ -34,7 +39,7 @@ export function createI18n(language: Language): i18n {
   instance.init({
     lng: language,
     fallbackLng: 'en',
-    resources: {en: {translation: en}, ta: {translation: ta}},
+    resources,
     initAsync: false,
     nsSeparator: false,
     interpolation: {escapeValue: false, alwaysFormat: true},

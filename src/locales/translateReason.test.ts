@@ -1,18 +1,15 @@
-import en from './en.json';
+import {PRESET_REASONS} from '@dinavaravu/domain';
 import {createI18n} from './i18n';
-import ta from './ta.json';
 import {translateReason} from './translateReason';
 
+const {en, ta} = PRESET_REASONS;
+
 test('a preset rejection written in English is read in Tamil', () => {
-  expect(
-    translateReason(createI18n('ta').t, en.review.rejectReason.recount),
-  ).toBe(ta.review.rejectReason.recount);
+  expect(translateReason(createI18n('ta').t, en.recount)).toBe(ta.recount);
 });
 
 test('a preset void reason written in Tamil is read in English', () => {
-  expect(
-    translateReason(createI18n('en').t, ta.receipt.void.reason.duplicate),
-  ).toBe(en.receipt.void.reason.duplicate);
+  expect(translateReason(createI18n('en').t, ta.duplicate)).toBe(en.duplicate);
 });
 
 test.each(['Torn ₹500 note', 'common.save'])(

@@ -19,6 +19,7 @@ export * from './loans';
 export * from './loanStanding';
 export * from './money';
 export * from './notices';
+export * from './presetReasons';
 export * from './receipts';
 export * from './reports';
 export * from './routeOrder';

@@ -3,7 +3,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ReasonSheet, Text} from '../ui';
 
-const PRESET_REASONS = {
+const REASON_NAMES = {
   entry: ['wrongAmount', 'wrongCustomer', 'wrongMethod', 'duplicate'],
   skip: ['customerPaid', 'wrongCustomer', 'duplicate'],
   expense: ['wrongAmount', 'wrongCategory', 'duplicate'],
@@ -36,8 +36,8 @@ export const VoidSheet: FC<Props> = ({
       {...sheetProps}
       title={t(`receipt.void.title.${typeKey}`)}
       subtitle={t('receipt.void.warning')}
-      reasons={PRESET_REASONS[recordType].map(reason =>
-        t(`receipt.void.reason.${reason}`),
+      reasons={REASON_NAMES[recordType].map(reason =>
+        t(`presetReason.${reason}`),
       )}
       confirmLabel={t(`receipt.void.confirm.${typeKey}`)}>
       <Text variant="heading">{description}</Text>

@@ -65,7 +65,7 @@ export const useQuickCollect = (
     undoLast() {
       try {
         if (lastEntryId) {
-          const reason = t('receipt.void.reason.quickCollect');
+          const reason = t('presetReason.quickCollect');
           dispatch(voidRecord('entry', lastEntryId, reason));
         }
       } catch (error) {

@@ -20,7 +20,12 @@ import {
 } from '../../ui';
 import {formatVariance} from './formatVariance';
 
-const REJECT_REASONS = ['recount', 'entry', 'expense', 'proof'] as const;
+const REJECT_REASONS = [
+  'recount',
+  'wrongEntry',
+  'wrongExpense',
+  'upiNotReceived',
+] as const;
 
 type Close = Schemas['CloseDetail'];
 
@@ -121,9 +126,7 @@ export const ReviewActions: FC<{close: Close}> = ({close}) => {
         isVisible={draft?.decision === 'rejected'}
         title={t('review.rejectTitle')}
         subtitle={t('review.rejectMessage', {name: agentName})}
-        reasons={REJECT_REASONS.map(reason =>
-          t(`review.rejectReason.${reason}`),
-        )}
+        reasons={REJECT_REASONS.map(reason => t(`presetReason.${reason}`))}
         confirmLabel={t('review.reject')}
         isLoading={command.isPending}
         error={error}

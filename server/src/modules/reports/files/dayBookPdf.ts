@@ -23,7 +23,7 @@ import {
 import type {DayBookRecord, ReportFilter} from '../schemas';
 import {listSessions} from '../sessionQueries';
 import {iterateInTimeSlices} from '../timeSlicing';
-import type {FileContext, Labels} from './fileContext';
+import {type FileContext, type Labels, translateReason} from './fileContext';
 import {
   createLetterhead,
   describeDayBookRecord,
@@ -115,7 +115,7 @@ function listRecordCells(labels: Labels, record: DayBookRecord): TableCell[] {
       ),
       detail: joinParts(
         record.isFailed && labels.status.failed,
-        record.voidReason,
+        translateReason(labels, record.voidReason),
         customerName && description,
         record.receiptNo,
         record.upiRef,

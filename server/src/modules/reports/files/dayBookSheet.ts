@@ -12,7 +12,7 @@ import {
 } from '../formats/sheet';
 import type {DayBookRecord, ReportFilter} from '../schemas';
 import {listSessions} from '../sessionQueries';
-import type {FileContext} from './fileContext';
+import {type FileContext, translateReason} from './fileContext';
 import {describeDayBookRecord, joinParts} from './text';
 import {iterateInTimeSlices} from '../timeSlicing';
 
@@ -94,7 +94,9 @@ export async function createDayBookSheet(
           record.isFailed && status.failed,
         ),
       ),
-      defineTextColumn(columns.voidReason, ({record}) => record.voidReason),
+      defineTextColumn(columns.voidReason, ({record}) =>
+        translateReason(labels, record.voidReason),
+      ),
       defineTextColumn(columns.receiptNo, ({record}) => record.receiptNo),
       defineTextColumn(columns.upiRef, ({record}) => record.upiRef),
       defineTextColumn(columns.note, ({record}) => record.note, 40),

@@ -11,7 +11,7 @@ import {
 import {startTable} from '../formats/pdfTable';
 import type {LoanStatement, OpenRange, Statement} from '../schemas';
 import {iterateInTimeSlices} from '../timeSlicing';
-import type {FileContext, Labels} from './fileContext';
+import {type FileContext, type Labels, translateReason} from './fileContext';
 import {
   createLetterhead,
   describeSchedule,
@@ -64,7 +64,7 @@ async function drawLoan(
       formatDate(row.date),
       {
         text: describeStatementRow(labels, row),
-        detail: joinParts(row.reason),
+        detail: joinParts(translateReason(labels, row.reason)),
         color,
       },
       {text: row.receiptNo ?? '', color: COLORS.textSecondary},

@@ -12,7 +12,7 @@ import type {
   Statement,
   StatementRow,
 } from '../schemas';
-import type {FileContext} from './fileContext';
+import {type FileContext, translateReason} from './fileContext';
 import {
   describeStatementRow,
   formatDate,
@@ -57,7 +57,11 @@ export function writeStatementWorkbook(
       defineAmountColumn(columns.voidedAmount, row =>
         row.isVoided ? row.amount : null,
       ),
-      defineTextColumn(columns.reason, row => row.reason, 40),
+      defineTextColumn(
+        columns.reason,
+        row => translateReason(labels, row.reason),
+        40,
+      ),
     ],
   };
   return writeWorkbook([sheet]);
