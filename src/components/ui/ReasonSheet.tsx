@@ -2,8 +2,8 @@ import {LIMITS} from '@dinavaravu/domain';
 import {useState, type FC, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from './Banner';
-import {BottomSheet} from './BottomSheet';
 import {Button} from './Button';
+import {GuardedSheet} from './GuardedSheet';
 import {OptionGroup} from './OptionGroup';
 import {TextField} from './TextField';
 import type {SheetProps} from './types';
@@ -65,7 +65,10 @@ const OpenReasonSheet: FC<Props> = ({
   );
 
   return (
-    <BottomSheet {...sheetProps} footer={footer}>
+    <GuardedSheet
+      {...sheetProps}
+      hasChanges={note.trim() !== ''}
+      footer={footer}>
       {children}
       <OptionGroup
         label={t('common.reason')}
@@ -88,7 +91,7 @@ const OpenReasonSheet: FC<Props> = ({
           error={isSubmitted && !reason ? t('common.noteRequired') : null}
         />
       )}
-    </BottomSheet>
+    </GuardedSheet>
   );
 };
 

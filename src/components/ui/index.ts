@@ -22,6 +22,7 @@ export * from './ErrorState';
 export * from './Field';
 export * from './Figure';
 export * from './FigureRow';
+export * from './GuardedSheet';
 export * from './HeaderPanel';
 export * from './HeroCard';
 export * from './IconButton';

@@ -1,7 +1,7 @@
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DoubleTapGuard} from '../../components/Agent/DoubleTapGuard';
-import {MissingRecord} from '../../components/Agent/MissingRecord';
+import {MissingRecordScreen} from '../../components/common/MissingRecordScreen';
 import {NextStepButton} from '../../components/Agent/NextStepButton';
 import {ReceiptCard} from '../../components/Agent/receipt/ReceiptCard';
 import {RecordAgainButton} from '../../components/Agent/receipt/RecordAgainButton';
@@ -65,7 +65,7 @@ export const ReceiptScreen: FC<AppScreenProps<'Receipt'>> = ({route}) => {
 
   if (!receipt) {
     return (
-      <MissingRecord
+      <MissingRecordScreen
         screenTitle={t('receipt.title')}
         title={t('receipt.missingTitle')}
         message={t('receipt.missingMessage')}

@@ -4,7 +4,7 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import {type FC, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LocationPrompt} from '../../components/Agent/LocationPrompt';
-import {MissingRecord} from '../../components/Agent/MissingRecord';
+import {MissingRecordScreen} from '../../components/common/MissingRecordScreen';
 import {OpenDayButton} from '../../components/Agent/OpenDayButton';
 import {CustomerLocation} from '../../components/Agent/visit/CustomerLocation';
 import {LoanChooser} from '../../components/Agent/visit/LoanChooser';
@@ -173,7 +173,7 @@ export const VisitScreen: FC<AppScreenProps<'Visit'>> = ({route: {params}}) => {
   return stop ? (
     <Visit key={params.customerId} stop={stop} daySessionId={daySessionId} />
   ) : (
-    <MissingRecord
+    <MissingRecordScreen
       screenTitle={t('visit.title')}
       title={t('visit.missingTitle')}
       message={t('visit.missingMessage')}

@@ -8,7 +8,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
 import {StatusBanners} from '../../components/common/StatusBanners';
 import {CustomerProfile} from '../../components/Manager/customers/CustomerProfile';
-import {MissingRecordScreen} from '../../components/Manager/edits/MissingRecordScreen';
+import {MissingRecordScreen} from '../../components/common/MissingRecordScreen';
 import {RefusedEditBanner} from '../../components/Manager/edits/RefusedEditBanner';
 import {LoanCard} from '../../components/Manager/loans/LoanCard';
 import {
@@ -62,7 +62,9 @@ export const CustomerScreen: FC<AppScreenProps<'Customer'>> = ({
 
   if (!customer || customer.deletedAt) {
     return (
-      <MissingRecordScreen title={customer?.name ?? t('tabs.customers')} />
+      <MissingRecordScreen
+        screenTitle={customer?.name ?? t('tabs.customers')}
+      />
     );
   }
   return (

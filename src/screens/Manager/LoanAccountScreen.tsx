@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CallButton} from '../../components/common/CallButton';
-import {MissingRecordScreen} from '../../components/Manager/edits/MissingRecordScreen';
+import {MissingRecordScreen} from '../../components/common/MissingRecordScreen';
 import {getLoanTitle} from '../../components/Manager/loans/getLoanTitle';
 import {LoanLedger} from '../../components/Manager/loans/LoanLedger';
 import {Button, IconButton, Screen, StackHeader} from '../../components/ui';
@@ -36,7 +36,7 @@ export const LoanAccountScreen: FC<AppScreenProps<'LoanAccount'>> = ({
   );
 
   if (!loan || loan.deletedAt || !customer) {
-    return <MissingRecordScreen title={t('loans.title')} />;
+    return <MissingRecordScreen screenTitle={t('loans.title')} />;
   }
   const params = {customerId: customer.id, loanAccountId};
   return (

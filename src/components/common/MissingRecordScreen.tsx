@@ -1,19 +1,25 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {Button, EmptyState, Screen, StackHeader} from '../../ui';
+import {useAppNavigation} from '../../hooks/useAppNavigation';
+import {Button, EmptyState, Screen, StackHeader} from '../ui';
+
+type Props = {screenTitle: string; title?: string; message?: string};
 
 /** Replaces a screen whose record was deleted or has left this phone's scope. */
-export const MissingRecordScreen: FC<{title: string}> = ({title}) => {
+export const MissingRecordScreen: FC<Props> = ({
+  screenTitle,
+  title,
+  message,
+}) => {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <Screen header={<StackHeader title={title} />}>
+    <Screen header={<StackHeader title={screenTitle} />}>
       <EmptyState
         icon={SearchX}
-        title={t('customers.missingTitle')}
-        message={t('customers.missingMessage')}>
+        title={title ?? t('customers.missingTitle')}
+        message={message ?? t('customers.missingMessage')}>
         <Button
           variant="outline"
           label={t('common.close')}
