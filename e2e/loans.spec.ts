@@ -1,4 +1,5 @@
 import {SKIP} from '../server/test/support/entryValues';
+import {DAY_MS} from '../server/test/support/loopbackServer';
 import {openVisit, startVisit} from './support/collection';
 import {
   addDailyEntries,
@@ -255,4 +256,19 @@ test("the card and the history include this phone's unsent entry", async ({
 
   await expect(app.getByRole('img', '8 Jan: Full')).toBeVisible();
   await expect(app.getText('Pending sync')).toBeVisible();
+});
+
+test('a loan that closed over 30 days ago opens online with its history', async ({
+  server,
+  business,
+  openApp,
+}) => {
+  await business.openDay();
+  await business.addEntry({kind: 'above_due', amount: 500_000});
+  server.advanceTime(40 * DAY_MS);
+  const app = await openCustomers(openApp, business.head);
+
+  await openLoan(app);
+
+  await expect(app.getText(/Test agent/)).toBeVisible();
 });

@@ -107,6 +107,10 @@ export const ACCESS_ROWS = {
     hideFromOutsider(ACTIVE_STAFF),
     ({customer}) => ({id: customer.id, body: {lat: 9.9, lng: 78.1}}),
   ],
+  'GET /customers/{id}/loan-accounts': [
+    hideFromOutsider(MANAGERS),
+    ({customer}) => ({id: customer.id}),
+  ],
   'PUT /loan-accounts/{id}': [
     hideFromOutsider(MANAGERS),
     ({loan}) => ({body: loan}),

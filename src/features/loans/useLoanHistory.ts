@@ -4,6 +4,7 @@ import type {Schemas} from '../../api/types';
 import {type PagedQuery, usePagedQuery} from '../../hooks/usePagedQuery';
 import {useAppSelector} from '../../store/hooks';
 import {selectCache, selectCurrentStaff} from '../records/cacheSelectors';
+import {selectEditedLoansById} from '../records/loanSelectors';
 import {selectEntries} from '../records/moneyRecordSelectors';
 import {useWorkspace} from '../workspace/useWorkspace';
 import {
@@ -20,15 +21,19 @@ export const useLoanHistory = (loan: Schemas['LoanAccount']): Result => {
   const {api, requestSync} = useWorkspace();
   const entries = useAppSelector(selectEntries);
   const ownName = useAppSelector(state => selectCurrentStaff(state).name);
-  const pulledLoan = useAppSelector(state =>
-    selectCache(state).loanAccounts.find(({id}) => id === loan.id),
-  );
+  // Undefined for a loan that exists only in the outbox.
+  const serverLoan = useAppSelector(state => {
+    const isArchived = !selectEditedLoansById(state).has(loan.id);
+    return isArchived
+      ? loan
+      : selectCache(state).loanAccounts.find(({id}) => id === loan.id);
+  });
 
   // The key changes when a pull brings a new entry, void or adjustment.
   const query = usePagedQuery<ServerHistoryItem>(
-    ['loanHistory', loan.id, pulledLoan?.paidAmount, pulledLoan?.recentEntries],
+    ['loanHistory', loan.id, serverLoan?.paidAmount, serverLoan?.recentEntries],
     async offset => {
-      if (!pulledLoan) {
+      if (!serverLoan) {
         return {items: [], nextOffset: null};
       }
       const {items, nextOffset, paidAmount} = await readResponse(
@@ -36,7 +41,7 @@ export const useLoanHistory = (loan: Schemas['LoanAccount']): Result => {
           params: {path: {id: loan.id}, query: {offset}},
         }),
       );
-      if (paidAmount !== pulledLoan.paidAmount) {
+      if (paidAmount !== serverLoan.paidAmount) {
         requestSync();
       }
       return {

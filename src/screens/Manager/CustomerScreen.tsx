@@ -22,6 +22,7 @@ import {
   SummaryCard,
 } from '../../components/ui';
 import {selectCustomerLoans} from '../../features/customers/selectors';
+import {useArchivedLoans} from '../../features/loans/archivedLoans';
 import {useOverdueAmount} from '../../features/loans/useOverdueAmount';
 import {
   selectCustomersById,
@@ -57,8 +58,13 @@ export const CustomerScreen: FC<AppScreenProps<'Customer'>> = ({
   const routeNumber = useAppSelector(state =>
     selectRouteNumbersById(state).get(customerId),
   );
-  const loans = useAppSelector(state => selectCustomerLoans(state, customerId));
-  const overdueAmount = useOverdueAmount(loans);
+  const currentLoans = useAppSelector(state =>
+    selectCustomerLoans(state, customerId),
+  );
+  const overdueAmount = useOverdueAmount(currentLoans);
+  const loans = [...currentLoans, ...useArchivedLoans(customerId)].sort(
+    compareLoans,
+  );
 
   if (!customer || customer.deletedAt) {
     return (
@@ -136,7 +142,7 @@ export const CustomerScreen: FC<AppScreenProps<'Customer'>> = ({
           }
         />
       )}
-      {[...loans].sort(compareLoans).map(loan => (
+      {loans.map(loan => (
         <LoanCard
           key={loan.id}
           loan={loan}

@@ -4,9 +4,11 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CallButton} from '../../components/common/CallButton';
 import {MissingRecordScreen} from '../../components/common/MissingRecordScreen';
+import {QueryContent} from '../../components/common/QueryContent';
 import {getLoanTitle} from '../../components/Manager/loans/getLoanTitle';
 import {LoanLedger} from '../../components/Manager/loans/LoanLedger';
 import {Button, IconButton, Screen, StackHeader} from '../../components/ui';
+import {useArchivedLoan} from '../../features/loans/archivedLoans';
 import {selectCurrentStaff} from '../../features/records/cacheSelectors';
 import {selectCustomersById} from '../../features/records/customerSelectors';
 import {selectLinesById} from '../../features/records/lineSelectors';
@@ -25,9 +27,12 @@ export const LoanAccountScreen: FC<AppScreenProps<'LoanAccount'>> = ({
   const {loanAccountId} = route.params;
   const isReadOnly = useReadOnlyReason() !== null;
   const isManager = useAppSelector(selectCurrentStaff).role !== 'agent';
-  const loan = useAppSelector(state =>
+  const loanOnPhone = useAppSelector(state =>
     selectLoanAccountsById(state).get(loanAccountId),
   );
+  const isArchived = isManager && !loanOnPhone;
+  const archiveQuery = useArchivedLoan(loanAccountId, isArchived);
+  const loan = loanOnPhone ?? archiveQuery.data;
   const customer = useAppSelector(
     state => loan && selectCustomersById(state).get(loan.customerId),
   );
@@ -35,6 +40,13 @@ export const LoanAccountScreen: FC<AppScreenProps<'LoanAccount'>> = ({
     state => customer && selectLinesById(state).get(customer.lineId),
   );
 
+  if (isArchived && !loan) {
+    return (
+      <Screen header={<StackHeader title={t('loans.title')} />}>
+        <QueryContent query={archiveQuery}>{() => null}</QueryContent>
+      </Screen>
+    );
+  }
   if (!loan || loan.deletedAt || !customer) {
     return <MissingRecordScreen screenTitle={t('loans.title')} />;
   }
@@ -52,7 +64,7 @@ export const LoanAccountScreen: FC<AppScreenProps<'LoanAccount'>> = ({
           actions={
             <>
               <CallButton customer={customer} />
-              {isManager && (
+              {isManager && !isArchived && (
                 <IconButton
                   icon={Pencil}
                   label={t('loans.edit')}

@@ -10,7 +10,11 @@ import {customerRepository, loanAccountRepository} from '../../db/repositories';
 import {ApiError, assertNoViolations} from '../../errors';
 import {createAuditedWriter} from '../audit/auditedWriter';
 import {assertInScope} from '../sync/scope';
-import {describeLoanAccount, listRecentEntries} from './queries';
+import {
+  describeLoanAccount,
+  listCustomerLoans,
+  listRecentEntries,
+} from './queries';
 import type {LoanAccount, LoanAccountInput, LoanAccountPatch} from './schemas';
 
 const loanWriter = createAuditedWriter(loanAccountRepository, 'loanAccount');
@@ -29,6 +33,16 @@ export function readLoanAccount(
   const loan = loanAccountRepository.getById(context, id);
   assertInScope(context, 'customerIds', loan.customerId);
   return describeLoanAccount(context, loan);
+}
+
+export function readCustomerLoans(
+  context: StaffContext,
+  customerId: string,
+): LoanAccount[] {
+  const customer = customerRepository.getById(context, customerId);
+  return listCustomerLoans(context, customer.id)
+    .filter(loan => !loan.deletedAt)
+    .map(loan => describeLoanAccount(context, loan));
 }
 
 export function patchLoanAccount(

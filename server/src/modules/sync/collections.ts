@@ -1,4 +1,4 @@
-import {parseDaySessionId} from '@dinavaravu/domain';
+import {addDays, parseDaySessionId} from '@dinavaravu/domain';
 import {and, type Column, gt, gte, type SQL, sql} from 'drizzle-orm';
 import type {StaffContext} from '../../context';
 import type {Repository} from '../../db/createRepository';
@@ -38,6 +38,9 @@ import {
 } from '../loanAccounts/queries';
 import type {Collections} from './schemas';
 import {listRouteDates, type Scope} from './scope';
+
+/** A manager's phone holds a closed loan this long after its last change, and then reads it online. */
+const CLOSED_LOAN_RETENTION_DAYS = 30;
 
 type PullQuery = {
   isWholeBusiness: boolean;
@@ -104,6 +107,7 @@ const listLoanAccounts = prepareCollection(
   loanAccountRepository,
   loanAccounts,
   {
+    manager: isRecentlyActiveLoan,
     agent: and(
       matchList(loanAccounts.customerId, 'customerIds'),
       isRecentlyActiveLoan,
@@ -137,29 +141,30 @@ function buildPullQuery(
   scope: Scope,
   sinceSequence: number | null,
 ): PullQuery {
+  // A phone also needs a closed or deleted loan that changed during a session that it holds.
+  const retentionDays = scope.isWholeBusiness ? CLOSED_LOAN_RETENTION_DAYS : 0;
+  const firstDate = [...scope.daySessionIds]
+    .map(id => parseDaySessionId(id).date)
+    .reduce(
+      (earliest, date) => (date < earliest ? date : earliest),
+      addDays(context.today, -retentionDays),
+    );
   const query = {
     isWholeBusiness: scope.isWholeBusiness,
     sinceSequence,
     today: context.today,
     daySessionIds: encodeList(scope.daySessionIds),
+    activeSince: getActiveSince(firstDate),
   };
   if (scope.isWholeBusiness) {
     return query;
   }
-  // An agent needs a closed or deleted loan only if it changed during a session that they hold.
-  const firstDate = [...scope.daySessionIds]
-    .map(id => parseDaySessionId(id).date)
-    .reduce(
-      (earliest, date) => (date < earliest ? date : earliest),
-      context.today,
-    );
   return {
     ...query,
     staffIds: encodeList(scope.staffIds),
     lineIds: encodeList(scope.lineIds),
     customerIds: encodeList(scope.customerIds),
     routeDates: encodeList(listRouteDates(context)),
-    activeSince: getActiveSince(firstDate),
   };
 }
 
