@@ -8,8 +8,8 @@ import {listenOnLoopback} from '../../server/test/support/loopbackServer';
 const RESTORE_DURATION_MS = 60_000;
 
 /** The production app at a fixed address, which can be restarted and restored from a backup. */
-export async function startRestorableServer() {
-  let files = new Map();
+export async function startRestorableServer(storedData) {
+  let files = new Map(storedData?.files);
   let dependencies;
   let app;
 
@@ -19,7 +19,10 @@ export async function startRestorableServer() {
   }
 
   const server = await listenOnLoopback(
-    {mediaStore: createMemoryMediaStore(files)},
+    {
+      db: openDatabase(storedData?.database ?? ':memory:'),
+      mediaStore: createMemoryMediaStore(files),
+    },
     initialDependencies => {
       startApp(initialDependencies);
       // An idle connection that times out while a request starts would be an unplanned fault.
