@@ -1,10 +1,5 @@
 import {formatCount, type Language, PRESET_REASONS} from '@dinavaravu/domain';
-import {
-  createInstance,
-  type FormatterModule,
-  type i18n,
-  type ParseKeys,
-} from 'i18next';
+import {createInstance, type FormatterModule, type i18n} from 'i18next';
 import en from './en.json';
 import ta from './ta.json';
 
@@ -18,8 +13,6 @@ declare module 'i18next' {
     resources: typeof resources.en;
   }
 }
-
-export type TranslationKey = ParseKeys;
 
 /** Gives every interpolated integer en-IN grouping. Pass a year or an identifier as a string. */
 const integerFormatter: FormatterModule = {

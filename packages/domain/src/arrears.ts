@@ -5,7 +5,7 @@ import type {Due} from './schedule';
 export type Arrears = {overdueAmount: number; daysPastDue: number};
 
 /** Returns what remains of each due after `paidAmount` has settled the oldest ones. */
-export function listUnsettledDues(
+function listUnsettledDues(
   schedule: readonly Due[],
   paidAmount: number,
 ): Due[] {

@@ -71,7 +71,7 @@ export function sumDenominations({notes, coinsAmount}: Denominations): number {
   );
 }
 
-export type SubmissionViolation = RuleViolation<
+type SubmissionViolation = RuleViolation<
   'varianceNote' | 'countedCash',
   'variance_note_required' | 'denominations_mismatch'
 >;

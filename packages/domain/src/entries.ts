@@ -15,7 +15,7 @@ type EntryInput = {
   skipNote?: string | null;
 };
 
-export type EntryViolation = RuleViolation<
+type EntryViolation = RuleViolation<
   'amount' | 'method' | 'upiRef' | 'skipReason' | 'skipNote',
   | 'amount_not_positive'
   | 'amount_above_outstanding'
@@ -118,7 +118,7 @@ export function isProofRequired(
   return method === 'upi';
 }
 
-export type AboveDueShortcut = {
+type AboveDueShortcut = {
   name: 'double' | 'triple' | 'withOverdue' | 'balance';
   amount: number;
 };

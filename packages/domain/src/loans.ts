@@ -3,7 +3,7 @@ import {LIMITS} from './limits';
 import {countInstalments} from './schedule';
 import type {RuleViolation} from './ruleViolation';
 
-export type LoanBalance = {
+type LoanBalance = {
   outstanding: number;
   overpaidAmount: number;
   status: LoanStatus;
@@ -37,7 +37,7 @@ type LoanAmounts = {
   openingPaidAmount: number;
 };
 
-export type LoanViolation = RuleViolation<
+type LoanViolation = RuleViolation<
   keyof LoanAmounts,
   | 'total_below_principal'
   | 'instalment_above_total'

@@ -10,7 +10,7 @@ import type {Database} from '../db/openDatabase';
 import {businesses, type BusinessRow, staff} from '../db/schema';
 import {setSubscription} from '../modules/subscription/service';
 
-export type BusinessSummary = Pick<
+type BusinessSummary = Pick<
   BusinessRow,
   'id' | 'name' | 'renewalRequestedAt'
 > & {

@@ -5,7 +5,7 @@ import {buildSearchText, createSearchMatcher} from '../../utils/search';
 type Customer = Schemas['Customer'];
 type LoansByCustomerId = ReadonlyMap<string, Schemas['LoanAccount'][]>;
 
-export type CustomerSearch = {
+type CustomerSearch = {
   /** Stops at `limit` matches. */
   findMatches(query: string, limit: number): Customer[];
   /** Builds the search text of up to `count` more customers. Returns whether any remain. */

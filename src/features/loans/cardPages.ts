@@ -6,7 +6,7 @@ import {
   listDates,
 } from '@dinavaravu/domain';
 
-export type CardPage = {
+type CardPage = {
   firstDate: string;
   lastDate: string;
   /** The dates of the grid, row by row. Null is an empty cell. */

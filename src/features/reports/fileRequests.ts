@@ -7,7 +7,7 @@ import type {ReportFilter, ReportRange} from './reportFilter';
 export type ReportFileName =
   paths['/reports/files/{fileName}']['get']['parameters']['path']['fileName'];
 
-export type FileFormat = 'xlsx' | 'pdf';
+type FileFormat = 'xlsx' | 'pdf';
 
 /** A Tamil character takes 3 of the 255 bytes that a file name may have. */
 const MAX_TITLE_LENGTH = 60;

@@ -13,7 +13,7 @@ export const RANGE_PRESETS = [
   'twelveMonths',
 ] as const;
 
-export type RangePreset = (typeof RANGE_PRESETS)[number];
+type RangePreset = (typeof RANGE_PRESETS)[number];
 
 /** `preset` is kept because two presets can name the same dates, such as today and this week on a Monday. */
 export type ReportSelection = {

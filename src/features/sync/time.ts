@@ -4,7 +4,7 @@ import type {AppThunk} from '../../store/createStore';
 import {updateSyncStatus} from '../../store/syncSlice';
 
 /** Reads the device clock, corrected by the last known server offset. */
-export const getCorrectedTimeMs =
+const getCorrectedTimeMs =
   (): AppThunk<number> =>
   (_dispatch, getState, {services}) =>
     services.clock.getTimeMs() + (getState().sync.contact?.clockOffsetMs ?? 0);

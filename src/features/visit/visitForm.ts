@@ -39,7 +39,7 @@ export const FULL_CASH_VALUES: VisitValues = {
   isPinRequested: false,
 };
 
-export const hasTypedAmount = (kind: EntryKind): boolean =>
+const hasTypedAmount = (kind: EntryKind): boolean =>
   kind === 'partial' || kind === 'above_due';
 
 /** Leaves out the fields that the chosen kind and method hide. */

@@ -12,7 +12,7 @@ import type {StorageSlot} from './storedValue';
 const MAX_DELTA_SHARE = 0.1;
 
 /** The cache without the records that the snapshot at `snapshotCursor` has unchanged. */
-export type CacheDelta = {snapshotCursor: string; changes: Cache};
+type CacheDelta = {snapshotCursor: string; changes: Cache};
 
 export type CacheStorage = {
   read(): Cache | null;

@@ -22,7 +22,7 @@ export type FileLoan = LoanValues & {
   accountColumn: string;
 };
 
-export type FileContent = {loans: FileLoan[]; rowErrors: RowError[]};
+type FileContent = {loans: FileLoan[]; rowErrors: RowError[]};
 
 function resolveDittoMarks(rows: SheetRow[]): SheetRow[] {
   let previousCells: string[] = [];

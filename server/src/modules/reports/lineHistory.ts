@@ -4,7 +4,7 @@ import type {BusinessContext} from '../../db/transaction';
 import {findLineAgentId} from '../assignments/queries';
 import {createVersionFinder} from '../audit/history';
 
-export type LineHistory = {
+type LineHistory = {
   name: string;
   /** Returns who collected on the line on `date`, by the defaults that it had then. */
   findAgentId(date: string): string | null;

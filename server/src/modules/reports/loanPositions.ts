@@ -30,7 +30,7 @@ type LoanReplay = {
 };
 
 /** A loan's part of a report. */
-export type LoanPosition = {
+type LoanPosition = {
   lineId: string;
   targets: (DatedAmount & {agentId: string | null})[];
   /** Null if the loan is deleted, or on another agent's line, at the end of the range. */

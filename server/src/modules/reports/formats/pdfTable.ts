@@ -33,10 +33,7 @@ type RowStyle = TextStyle & {
   reservedHeight?: number;
 };
 
-export type RowDrawer = (
-  cells: (TableCell | string)[],
-  style?: RowStyle,
-) => void;
+type RowDrawer = (cells: (TableCell | string)[], style?: RowStyle) => void;
 
 type PositionedCell = TableCell & {
   left: number;
