@@ -5,11 +5,11 @@ const createScaleRule = (property, pixels) =>
 
 /**
  * Simulates the system's 130% font size. react-native-web ignores `maxFontSizeMultiplier`, so the
- * lower limits of display amounts, segments, tabs and avatars are repeated here.
+ * lower limits of display amounts, tab titles, segments, tabs and avatars are repeated here.
  */
 export const LARGE_TEXT_CSS = [
   ':root {--font-scale: 1.3}',
-  `[style*="font-size: 30px"], [role=radiogroup] > [role=radio] > :only-child {--font-scale: 1.15}`,
+  `[style*="font-size: 30px"], [data-testid=tab-title], [role=radiogroup] > [role=radio] > :only-child {--font-scale: 1.15}`,
   '[role=tab] {--font-scale: 1.1}',
   '[aria-hidden=true] {--font-scale: 1}',
   ...PIXEL_SIZES.flatMap(pixels => [

@@ -16,6 +16,9 @@ type Props = HeaderTitleProps & {
   titleVariant: TextVariant;
 };
 
+/** The scale limit keeps a one-word Tamil tab title on one line beside a badge and a button. */
+const TAB_TITLE_PROPS = {maxFontSizeMultiplier: 1.15, testID: 'tab-title'};
+
 export const HeaderTitleRow: FC<Props> = ({
   title,
   subtitle,
@@ -26,7 +29,10 @@ export const HeaderTitleRow: FC<Props> = ({
   <Row isWrapping justify="flex-end" style={styles.row}>
     {leading}
     <View style={styles.titles}>
-      <Text role="heading" variant={titleVariant}>
+      <Text
+        role="heading"
+        variant={titleVariant}
+        {...(titleVariant === 'title' && TAB_TITLE_PROPS)}>
         {title}
       </Text>
       {subtitle ? (
