@@ -8,6 +8,7 @@ import {listActiveDays} from '../../features/reports/chartSeries';
 import {useDateFormat} from '../../hooks/useDateFormat';
 import type {AppScreenProps} from '../../navigation/types';
 import {joinLabels} from '../../utils/joinLabels';
+import {preventLineBreaks} from '../../utils/preventLineBreaks';
 
 export const CollectionsReportScreen: FC<
   AppScreenProps<'CollectionsReport'>
@@ -44,7 +45,9 @@ export const CollectionsReportScreen: FC<
           title={formatDay(day.date)}
           subtitle={joinLabels(
             t('reports.visitCount', {count: day.visitedCount}),
-            t('reports.skipCount', {count: day.skippedCount}),
+            preventLineBreaks(
+              t('reports.skipCount', {count: day.skippedCount}),
+            ),
           )}
           figures={day}
           onPress={() => openDayBook(day.date)}

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  content: {flex: 1, paddingVertical: 10, paddingRight: spacing.md},
+  content: {flex: 1, gap: 2, paddingVertical: 10, paddingRight: spacing.md},
   inset: {paddingLeft: spacing.lg},
-  badges: {paddingTop: spacing.xs},
+  badges: {paddingTop: 2},
 });

@@ -1,6 +1,7 @@
 import {formatPaise} from '@dinavaravu/domain';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {Badge, Card, ProgressBar, Row, Text} from '../../ui';
@@ -40,7 +41,7 @@ export const AgentCard: FC<Props> = ({agent, nowMs, onPress}) => {
         total={customerCount}
         label={t('dashboard.visits')}
       />
-      <Row isWrapping gap="xs" justify="space-between">
+      <Row isWrapping gap="md" justify="space-between" style={styles.captions}>
         <Text variant="caption" weight="medium">
           {t('dashboard.visitsDone', {visitedCount, customerCount})}
         </Text>
@@ -51,7 +52,7 @@ export const AgentCard: FC<Props> = ({agent, nowMs, onPress}) => {
           })}
         </Text>
       </Row>
-      <Row isWrapping>
+      <Row isWrapping gap="xs">
         <Badge {...describeDayStatus(t, agent.dayStatus)} />
         {skippedCount > 0 && (
           <Badge label={t('dashboard.skips', {count: skippedCount})} />
@@ -66,3 +67,5 @@ export const AgentCard: FC<Props> = ({agent, nowMs, onPress}) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({captions: {rowGap: 0}});

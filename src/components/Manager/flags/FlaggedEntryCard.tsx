@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {preventLineBreaks} from '../../../utils/preventLineBreaks';
 import {AmountText, Card, Column, Divider, ListRow} from '../../ui';
 import {describeReviewEntry} from '../review/describeRecord';
 import {FlagCheck} from './FlagCheck';
@@ -22,7 +23,7 @@ export const FlaggedEntryCard: FC<{entry: Schemas['ReviewEntry']}> = memo(
           icon={icon}
           tone={tone}
           title={title}
-          subtitle={`${entry.agentName} · ${formatDay(entry.date)}`}
+          subtitle={`${entry.agentName} · ${preventLineBreaks(formatDay(entry.date))}`}
           trailing={
             entry.amount > 0 && (
               <AmountText

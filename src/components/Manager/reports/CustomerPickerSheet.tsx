@@ -6,6 +6,7 @@ import {selectLinesById} from '../../../features/records/lineSelectors';
 import {useAppSelector} from '../../../store/hooks';
 import {joinLabels} from '../../../utils/joinLabels';
 import {formatPhone} from '../../../utils/phone';
+import {preventLineBreaks} from '../../../utils/preventLineBreaks';
 import {
   Avatar,
   BottomSheet,
@@ -42,7 +43,7 @@ export const CustomerPickerSheet: FC<Props> = ({onSelect, onClose}) => {
             title={name}
             subtitle={joinLabels(
               linesById.get(lineId)?.name,
-              phone && formatPhone(phone),
+              phone && preventLineBreaks(formatPhone(phone)),
             )}
             onPress={() => {
               onClose();

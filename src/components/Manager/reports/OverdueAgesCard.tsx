@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {colors, radii, surfaces, tones} from '../../../theme';
+import {preventLineBreaks} from '../../../utils/preventLineBreaks';
 import {Badge, Column, Figure, Row, SummaryCard, SummaryLine} from '../../ui';
 
 type Props = {summary: Schemas['ReportSummary']; date: string};
@@ -32,7 +33,9 @@ export const OverdueAgesCard: FC<Props> = ({
     <SummaryCard>
       <Figure
         variant="display"
-        label={t('reports.overdue.total', {date: formatDayMonth(date)})}
+        label={t('reports.overdue.total', {
+          date: preventLineBreaks(formatDayMonth(date)),
+        })}
         value={formatPaise(totals.overdueAmount)}
         trailing={
           <Badge

@@ -1,6 +1,6 @@
 import {REPORT_LIMITS} from '@dinavaravu/domain';
-import Funnel from 'lucide-react-native/icons/funnel';
 import Layers from 'lucide-react-native/icons/layers';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import {type FC, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectStaff} from '../../../features/records/cacheSelectors';
@@ -82,7 +82,7 @@ export const ReportHeader: FC<Props> = ({
         actions={
           <>
             <IconButton
-              icon={Funnel}
+              icon={ListFilter}
               label={t('reports.filter')}
               tone={filteredId ? 'accent' : undefined}
               onPress={() => setOpenSheet('filter')}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {findCurrentSubmission} from '../../../features/review/dayRecords';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {preventLineBreaks} from '../../../utils/preventLineBreaks';
 import {DayTotalsLines} from '../../common/DayTotalsLines';
 import {Badge, Card, Column, Divider, Row, SummaryLine, Text} from '../../ui';
 
@@ -40,14 +41,14 @@ const SubmissionDetails: FC<{submission: Schemas['CloseSubmission']}> = ({
         <Text variant="caption" tone="secondary">
           {t('review.submittedBy', {
             name: submission.submittedByName,
-            time: formatDateTime(submission.receivedAt),
+            time: preventLineBreaks(formatDateTime(submission.receivedAt)),
           })}
         </Text>
         {reviewedAt ? (
           <Text variant="caption" tone="secondary">
             {t('review.approvedBy', {
               name: submission.reviewedByName,
-              time: formatDateTime(reviewedAt),
+              time: preventLineBreaks(formatDateTime(reviewedAt)),
             })}
           </Text>
         ) : null}

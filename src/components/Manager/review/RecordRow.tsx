@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import type {DayRecord} from '../../../features/review/dayRecords';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {joinLabels} from '../../../utils/joinLabels';
+import {preventLineBreaks} from '../../../utils/preventLineBreaks';
 import {VOIDED_STYLE} from '../../common/recordStyles';
 import {AmountText, Badge, ListRow} from '../../ui';
 import {describeRecord} from './describeRecord';
@@ -21,7 +22,10 @@ export const RecordRow: FC<Props> = ({record, onPress}) => {
     <ListRow
       {...(isVoided ? VOIDED_STYLE : iconStyle)}
       title={title}
-      subtitle={joinLabels(detail, formatTime(record.recordedAt))}
+      subtitle={joinLabels(
+        detail,
+        preventLineBreaks(formatTime(record.recordedAt)),
+      )}
       trailing={
         record.amount > 0 && (
           <AmountText paise={record.amount} isStruckThrough={isVoided} />
