@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingTop: spacing.md,
   },
-  titles: {flex: 1},
+  titles: {flex: 1, paddingVertical: spacing.sm},
   section: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,

@@ -86,10 +86,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
-  },
-  footerBar: {
-    backgroundColor: colors.surface,
     borderTopColor: colors.border,
     borderTopWidth: 1,
   },
+  footerBar: {backgroundColor: colors.surface},
 });

@@ -32,6 +32,7 @@ export const StatTile: FC<Props> = ({label, value, icon, tone, onPress}) => (
 );
 
 const styles = StyleSheet.create({
-  tile: {gap: spacing.xs},
+  // A shared minWidth gives tiles the same flex basis, so the columns of adjacent rows align.
+  tile: {minWidth: 135, gap: spacing.xs},
   label: {flexShrink: 1},
 });

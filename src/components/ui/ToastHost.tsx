@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     boxShadow: shadows.toast,
   },
-  message: {flex: 1},
+  message: {flex: 1, marginRight: spacing.sm},
 });

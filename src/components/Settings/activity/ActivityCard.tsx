@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {Card, Column, Divider, IconTile, Row, Text} from '../../ui';
@@ -25,14 +24,12 @@ export const ActivityCard = memo(
               })}
               {isRefusal && subjectName ? ` · ${subjectName}` : ''}
             </Text>
-            <Row isWrapping justify="space-between" style={styles.byline}>
-              <Text variant="caption" tone="secondary">
-                {t('activity.author', {staffName})}
-              </Text>
-              <Text variant="caption" tone="secondary">
-                {formatDateTime(createdAt)}
-              </Text>
-            </Row>
+            <Text variant="caption" tone="secondary">
+              {t('activity.author', {staffName})}
+            </Text>
+            <Text variant="caption" tone="secondary">
+              {formatDateTime(createdAt)}
+            </Text>
           </Column>
         </Row>
         {details.length > 0 && (
@@ -49,5 +46,3 @@ export const ActivityCard = memo(
     );
   },
 );
-
-const styles = StyleSheet.create({byline: {rowGap: 0}});

@@ -28,7 +28,7 @@ export const SubscriptionCard: FC<Props> = ({business, businessDate}) => {
   return (
     <SummaryCard>
       <Figure
-        variant="display"
+        variant="title"
         label={t('subscription.statusLabel')}
         value={t(`subscription.status.${status}`)}
         trailing={badge}
