@@ -41,7 +41,7 @@ export const CloseSummary: FC<{close: Schemas['CloseDetail']}> = ({close}) => {
       <FigureRow
         figures={[
           {
-            label: t('day.expectedCash'),
+            label: t('review.expected'),
             value: formatPaise(totals.expectedCash),
           },
           {label: t('review.counted'), value: formatPaise(countedCash)},
