@@ -16,12 +16,15 @@ test.each([
   [5, 32_000, 40_000],
   [9, 300_000, 300_000],
   [5000, 300_000, 300_000],
-])('failure %i is retried after %i to %i ms', (failureCount, minDelayMs, maxDelayMs) => {
-  const delayMs = getRetryDelayMs(failureCount);
+])(
+  'failure %i is retried after %i to %i ms',
+  (failureCount, minDelayMs, maxDelayMs) => {
+    const delayMs = getRetryDelayMs(failureCount);
 
-  expect(delayMs).toBeGreaterThanOrEqual(minDelayMs);
-  expect(delayMs).toBeLessThanOrEqual(maxDelayMs);
-});
+    expect(delayMs).toBeGreaterThanOrEqual(minDelayMs);
+    expect(delayMs).toBeLessThanOrEqual(maxDelayMs);
+  },
+);
 
 test('a successful task runs again after 60 s', async () => {
   const {loop, runTask, advanceTime} = createLoop();
@@ -51,7 +54,9 @@ test('requests that arrive together share one run', async () => {
 });
 
 test('a request resets the backoff', async () => {
-  const {loop, runTask, advanceTime} = createLoop(jest.fn().mockRejectedValue(new Error('Offline.')));
+  const {loop, runTask, advanceTime} = createLoop(
+    jest.fn().mockRejectedValue(new Error('Offline.')),
+  );
   await loop.requestRun();
   await advanceTime(2500);
   await advanceTime(5000);
