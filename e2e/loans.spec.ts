@@ -52,7 +52,7 @@ test('a running loan starts with its already paid amount', async ({
   await openNewLoan(app);
 
   await app.pressButton('Partly repaid already?');
-  await app.fillField('Already paid', '4000');
+  await app.fillField('Paid before this app', '4000');
   await app.fillField('Account number', '1042');
   await app.pressButton('Save loan');
 

@@ -1,7 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {FC, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 import {sizes, spacing, type Tone} from '../../theme';
 import {Column} from './Column';
 import {IconTile} from './IconTile';
@@ -94,5 +94,9 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  titles: {flexGrow: 1, flexShrink: 1, flexBasis: 112},
+  titles: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 112 * PixelRatio.getFontScale(),
+  },
 });

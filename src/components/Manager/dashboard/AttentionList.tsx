@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
+import {joinLabels} from '../../../utils/joinLabels';
 import {ListCard, ListRow} from '../../ui';
 
 const MAX_EXACT_FLAGGED_COUNT = 99;
@@ -77,10 +78,12 @@ export const AttentionList: FC<Props> = ({dashboard, unassignedLines}) => {
       icon: RouteOff,
       tone: 'brand',
       title: t('dashboard.unassignedLines', {count: unassignedLines.length}),
-      subtitle:
+      subtitle: joinLabels(
         unassignedLines.length <= NAMED_LINE_COUNT
           ? unassignedLines.map(({name}) => name).join(', ')
           : null,
+        t('dashboard.notInDue'),
+      ),
       onPress: () => navigate('ManagerTabs', {screen: 'Assign'}),
     });
   }
