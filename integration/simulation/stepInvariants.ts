@@ -1,5 +1,6 @@
 import {sumAmounts} from '@dinavaravu/domain';
 import {expect} from 'vitest';
+import {selectDaySession} from '../../src/features/daySessions/selectors';
 import {selectOutboxItem} from '../../src/features/outbox/selectors';
 import {selectLoanAccountsById} from '../../src/features/records/loanSelectors';
 
@@ -31,9 +32,13 @@ export function assertPhoneBalances(system, phone) {
   );
   const countedRecords = system.savedRecords.filter(record => {
     const pulledEntry = pulledEntries.find(({id}) => id === record.id);
+    // Once an approved day has left the phone, only the server's version of its entries counts.
+    const isOnPhone =
+      !pulledEntry || phone.select(selectDaySession, record.daySessionId);
     const isVoided =
       pulledEntry?.voidedAt ||
-      ownVoids.some(({id, isRefused}) => id === record.id && !isRefused);
+      (isOnPhone &&
+        ownVoids.some(({id, isRefused}) => id === record.id && !isRefused));
     return (pulledEntry || isOwn(record)) && !isVoided;
   });
   for (const loan of phone.select(selectLoanAccountsById).values()) {
