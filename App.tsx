@@ -2,7 +2,6 @@ import {useState, type FC} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ErrorBoundary, ToastHost} from './src/components/ui';
 import {createAuthController} from './src/features/auth/createAuthController';
@@ -11,7 +10,6 @@ import {ServicesContext} from './src/hooks/useServices';
 import {createI18n} from './src/locales/i18n';
 import {RootNavigator} from './src/navigation/RootNavigator';
 import type {Services} from './src/services/types';
-import {paperTheme} from './src/theme/paperTheme';
 
 type Props = {services: Services};
 
@@ -23,15 +21,13 @@ export const App: FC<Props> = ({services}) => {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <I18nextProvider i18n={i18n}>
-            <PaperProvider theme={paperTheme}>
-              <StatusBar barStyle="dark-content" />
-              <ErrorBoundary>
-                <AuthContext value={auth}>
-                  <RootNavigator />
-                </AuthContext>
-              </ErrorBoundary>
-              <ToastHost />
-            </PaperProvider>
+            <StatusBar barStyle="dark-content" />
+            <ErrorBoundary>
+              <AuthContext value={auth}>
+                <RootNavigator />
+              </AuthContext>
+            </ErrorBoundary>
+            <ToastHost />
           </I18nextProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

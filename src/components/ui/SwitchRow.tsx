@@ -2,7 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Switch} from 'react-native-paper';
-import {spacing, type Tone} from '../../theme';
+import {colors, spacing, type Tone} from '../../theme';
 import {Column} from './Column';
 import {ListRow} from './ListRow';
 import {Touchable} from './Touchable';
@@ -39,7 +39,7 @@ export const SwitchRow: FC<Props> = ({
       <ListRow title={label} subtitle={description} icon={icon} tone={tone} />
     </Column>
     <View aria-hidden style={styles.indicator}>
-      <Switch value={isOn} disabled={isDisabled} />
+      <Switch color={colors.brand} value={isOn} disabled={isDisabled} />
     </View>
   </Touchable>
 );
