@@ -2,6 +2,7 @@ import {DAY_MS, TODAY} from '../server/test/support/loopbackServer';
 import {pickAgent, publishChanges} from './support/assign';
 import {addBorrowers} from './support/collection';
 import {getRow, openSyncScreen} from './support/day';
+import {dragBelow} from './support/drag';
 import {expect, test} from './support/fixtures';
 import {scrollToRow} from './support/review';
 
@@ -21,23 +22,10 @@ test('a line dragged under an agent is assigned to them', async ({
   openApp,
 }) => {
   const app = await openAssign(openApp, business);
-  const {mouse} = app.page;
   const heading = app.getByRole('group', 'Test head');
   const handle = app.page.getByLabel('Drag Market line to an agent');
 
-  await handle.hover();
-  const target = await heading.boundingBox();
-  const {width: restingWidth} = await handle.boundingBox();
-  await mouse.down();
-  // A line grows when it is picked up, and the heading moves up to make room for it.
-  await expect
-    .poll(async () => (await handle.boundingBox()).width)
-    .toBeGreaterThan(restingWidth);
-  await mouse.move(target.x + 24, target.y + target.height / 2, {steps: 12});
-  await expect
-    .poll(async () => (await heading.boundingBox()).y)
-    .toBeLessThan(target.y);
-  await mouse.up();
+  await dragBelow(app, handle, heading);
   await publishChanges(app);
 
   await expect

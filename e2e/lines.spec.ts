@@ -1,4 +1,5 @@
 import {openCustomers, openLine} from './support/customers';
+import {dragBelow} from './support/drag';
 import {expect, test} from './support/fixtures';
 
 async function listRouteNames({owner}) {
@@ -73,17 +74,8 @@ test('dragging a customer changes the route order', async ({
   await openLine(app);
   await app.pressButton('Route order');
   const handles = app.page.getByTestId('drag-handle');
-  await handles.first().hover();
-  const target = await handles.last().boundingBox();
 
-  await app.page.mouse.down();
-  await expect(async () => {
-    await app.page.mouse.move(target.x + 20, target.y + target.height, {
-      steps: 40,
-    });
-    expect((await handles.last().boundingBox()).y).toBeLessThan(target.y);
-  }).toPass({timeout: 20_000});
-  await app.page.mouse.up();
+  await dragBelow(app, handles.first(), handles.last());
 
   await expect
     .poll(() => listRouteNames(business))

@@ -11,6 +11,7 @@ import {
   findAgentIdAtIndex,
 } from '../../../features/assignments/rows';
 import {colors, spacing} from '../../../theme';
+import {HANDLE_DRAG_PROPS} from '../handleDragProps';
 
 type Props = {
   rows: AssignRow[];
@@ -62,16 +63,12 @@ export const SortableAssignments: FC<Props> = ({
       {header}
       <Sortable.Grid
         key={resetCount}
-        customHandle
+        {...HANDLE_DRAG_PROPS}
         data={rows}
         renderItem={renderRow}
         rowGap={10}
         scrollableRef={scrollRef}
-        overDrag="vertical"
-        activeItemScale={1.03}
         inactiveItemOpacity={1}
-        enableActiveItemSnap={false}
-        dragActivationDelay={0}
         onDragEnd={dropLine}
       />
     </Animated.ScrollView>

@@ -8,6 +8,7 @@ import {FIRST_POSITION} from '../../../features/customers/routePosition';
 import {spacing} from '../../../theme';
 import {StatusBanners} from '../../common/StatusBanners';
 import {Text} from '../../ui';
+import {HANDLE_DRAG_PROPS} from '../handleDragProps';
 import {RouteOrderRow} from './RouteOrderRow';
 
 type Customer = Schemas['Customer'];
@@ -57,7 +58,7 @@ export const RouteOrderList: FC<Props> = ({
         {t('lines.order.hint')}
       </Text>
       <Sortable.Grid
-        customHandle
+        {...HANDLE_DRAG_PROPS}
         data={section}
         keyExtractor={customer => customer.id}
         renderItem={({item, index}) => (
@@ -69,12 +70,8 @@ export const RouteOrderList: FC<Props> = ({
           />
         )}
         rowGap={spacing.sm}
-        activeItemScale={1.03}
-        enableActiveItemSnap={false}
-        dragActivationDelay={0}
         itemEntering={null}
         itemExiting={null}
-        overDrag="vertical"
         scrollableRef={scrollRef}
         sortEnabled={!isDisabled}
         onDragEnd={handleDragEnd}
