@@ -4,9 +4,11 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'gifted-charts-core',
   'immer',
+  'kdbush',
   'lucide-react-native',
   'react-redux',
   'standard-navigation',
+  'supercluster',
 ];
 
 module.exports = {
