@@ -150,3 +150,25 @@ describe('after approval', () => {
     await expectError(fixture.putVoid(fixture.owner), 403, 'lapsed');
   });
 });
+
+test.each([
+  ['void', 200],
+  ['entry', 409],
+])(
+  'a void after a close that lists its record as a failed %s gets %i',
+  async (entityType, status) => {
+    const {server, agent, addEntry, submitDay} = await createOpenDay();
+    const {id, amount} = await addEntry();
+    await submitDay({
+      varianceNote: 'Counted',
+      failedItems: [{entityType, id, amount}],
+    });
+
+    await agent
+      .put(`/entries/${id}/void`, {
+        voidReason: 'Wrong customer',
+        voidedAt: server.getTimestamp(),
+      })
+      .expect(status);
+  },
+);

@@ -6,6 +6,7 @@ import {daySessionRepository, entryRepository} from '../../db/repositories';
 import type {DaySessionRow, EntryRow, MoneyRecordRow} from '../../db/schema';
 import {ApiError} from '../../errors';
 import {recordAuditEvent} from '../audit/service';
+import {listCountedFailedItems, loadDayClose} from '../daySessions/dayClose';
 import {recomputeLoanBalance} from '../loanAccounts/balance';
 import {assertActive, assertOwner} from '../staff/permissions';
 import {assertWritable} from '../subscription/service';
@@ -26,6 +27,20 @@ function assertVoidable(context: StaffContext, session: DaySessionRow): void {
       `Day session ${session.id} is ${session.status}, so the caller cannot void its records.`,
     );
   }
+}
+
+/** A void that the agent's close lists as failed is not new: the close's totals already reflect it. */
+function isListedInClose(
+  context: StaffContext,
+  session: DaySessionRow,
+  recordId: string,
+): boolean {
+  return (
+    session.agentId === context.staff.id &&
+    listCountedFailedItems(loadDayClose(context, session)).some(
+      ({entityType, id}) => entityType === 'void' && id === recordId,
+    )
+  );
 }
 
 export function voidRecord<Row extends MoneyRecordRow>(
@@ -49,7 +64,10 @@ export function voidRecord<Row extends MoneyRecordRow>(
     assertSameContent(voidContentSchema, before, input);
     return {...before, replayToken};
   }
-  if (!isValidReplayToken(input.replayToken, replayToken)) {
+  if (
+    !isValidReplayToken(input.replayToken, replayToken) &&
+    !isListedInClose(context, session, id)
+  ) {
     assertVoidable(context, session);
   }
   const after = repository.updateRow(context, id, {
