@@ -3,6 +3,7 @@ import {
   chooseDaySection,
   getRow,
   openDaySection,
+  refuseRequests,
   submitClose,
 } from './support/day';
 import {expect, test} from './support/fixtures';
@@ -123,4 +124,19 @@ test('a rejected earlier day is corrected and submitted again', async ({
     cashCollected: 50_000,
     variance: 0,
   });
+});
+
+test('a close that the server refuses says so and offers Submit again', async ({
+  business,
+  openApp,
+}) => {
+  const app = await openApp(business.agent.staff.phone);
+  await refuseRequests(app, '**/submissions/*');
+  await openDaySection(app, 'close');
+  await app.fillField(app.t('day.countedCash'), '1000');
+  await app.pressButton(app.t('day.submitForReview'));
+  await app.pressButton(app.t('day.submit'));
+
+  await expect(app.getText(app.t('day.submissionFailed')).last()).toBeVisible();
+  await expect(app.getButton(app.t('day.submitForReview'))).toBeEnabled();
 });

@@ -1,12 +1,15 @@
+import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {setSubscription} from '../server/src/modules/subscription/service';
-import {voidRecord} from '../src/features/daySessions/thunks';
+import {openDay, voidRecord} from '../src/features/daySessions/thunks';
 import {recordEntry} from '../src/features/entries/recordEntry';
-import {saveChange} from '../src/features/outbox/thunks';
+import {selectFailedItems} from '../src/features/outbox/selectors';
+import {discardItem, saveChange} from '../src/features/outbox/thunks';
 import {selectLines} from '../src/features/records/lineSelectors';
 import {selectReadOnlyCause} from '../src/features/sync/selectors';
 import {createOpenDayFixture} from './support/syncFixture';
 import {
+  collectPayment,
   createLoan,
   createUpiProof,
   submitExpectedCash,
@@ -14,10 +17,7 @@ import {
 
 async function createFailedEntry({phone, collectDue}) {
   const entry = await collectDue();
-  phone.network.failingIds.add(entry.id);
-  for (let runCount = 0; runCount < 5; runCount += 1) {
-    await phone.completeSync();
-  }
+  await phone.failItem(entry.id);
   return entry;
 }
 
@@ -91,6 +91,22 @@ test('a failed entry that the server stores after the close counts once', async 
   });
 });
 
+test('a failed void that the close lists takes effect when the server accepts it', async () => {
+  const fixture = await createOpenDayFixture();
+  const {phone, office} = fixture;
+  const {id} = await createFailedEntry(fixture);
+  phone.dispatch(voidRecord('entry', id, 'Wrong customer'));
+  await phone.failItem(id);
+  submitExpectedCash(phone);
+  await phone.completeSync();
+
+  phone.network.failingIds.clear();
+  await phone.completeSync();
+
+  expect((await office.getSession()).cashCollected).toBe(0);
+  expect((await office.getLoan()).outstanding).toBe(500_000);
+});
+
 test('a void that arrives after the submission has no effect on the phone', async () => {
   const fixture = await createOpenDayFixture();
 
@@ -124,6 +140,36 @@ test('a refused command is rolled back on the phone', async () => {
 
   expect(ownerPhone.select(selectLines)).toMatchObject([{id: office.line.id}]);
 });
+
+test.each(['customer', 'loanAccount'])(
+  'a refused new %s cannot be discarded while an entry needs it',
+  async entityType => {
+    const {office, addPhone} = await createOpenDayFixture();
+    const ownerPhone = await addPhone(office.owner);
+    const [customerId, unknownLineId] = [randomUUID(), randomUUID()];
+    ownerPhone.dispatch(
+      saveChange({
+        entityType: 'customer',
+        entityId: customerId,
+        payload: {
+          operation: 'create',
+          values: {name: 'Anbu', lineId: unknownLineId},
+        },
+      }),
+    );
+    ownerPhone.dispatch(openDay(0));
+    collectPayment(ownerPhone, createLoan(ownerPhone, customerId));
+    await ownerPhone.completeSync();
+
+    const refusedItem = ownerPhone
+      .select(selectFailedItems)
+      .find(item => item.entityType === entityType);
+
+    await expect(ownerPhone.dispatch(discardItem(refusedItem))).rejects.toThrow(
+      'not discardable',
+    );
+  },
+);
 
 test('a 403 lapsed makes the app read-only before the next pull', async () => {
   const {server, office, addPhone} = await createOpenDayFixture();

@@ -96,6 +96,13 @@ export async function createTestPhone(server, networkObserver) {
       }
       return requests;
     },
+    /** Answers each request about `id` with our 500, and syncs until its item has failed. */
+    async failItem(id) {
+      network.failingIds.add(id);
+      for (let runCount = 0; runCount < 5; runCount += 1) {
+        await phone.completeSync();
+      }
+    },
   };
   await phone.restartApp();
   return phone;

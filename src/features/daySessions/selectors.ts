@@ -63,12 +63,14 @@ function applySubmission(
   };
 }
 
+const selectSubmissionItems = createLocalItemsSelector('submission');
+
 /** The signed-in staff member's unapproved and latest sessions, newest first. */
 export const selectDaySessions = createSelector(
   [
     (state: RootState) => selectCache(state).daySessions,
     createLocalItemsSelector('daySession'),
-    createLocalItemsSelector('submission'),
+    selectSubmissionItems,
     (state: RootState) => state.sync.staffId,
   ],
   (cachedSessions, sessionItems, submissionItems, staffId) => {
@@ -79,7 +81,8 @@ export const selectDaySessions = createSelector(
     ]);
     for (const item of submissionItems) {
       const session = sessionsById.get(item.payload.daySessionId);
-      if (session) {
+      // A failed submission leaves the day open, as it is on the server.
+      if (session && item.syncState !== 'failed') {
         sessionsById.set(session.id, applySubmission(session, item));
       }
     }
@@ -100,6 +103,21 @@ export const selectDaySession = (
 
 export const selectTodayStatus = (state: RootState): DayStatus =>
   getDayStatus(selectDaySession(state, selectTodaySessionId(state)));
+
+/** The pending submission that closed the day on this phone, or the failed one that left it open. */
+export function selectUnsentSubmission(
+  state: RootState,
+  daySessionId: string,
+): OutboxItem<'submission'> | undefined {
+  const latestItem = selectSubmissionItems(state)
+    .filter(item => item.payload.daySessionId === daySessionId)
+    .pop();
+  const status = selectDaySession(state, daySessionId)?.status;
+  const isUnsent =
+    (latestItem?.syncState === 'pending' && status === 'submitted') ||
+    (latestItem?.syncState === 'failed' && status === 'open');
+  return isUnsent ? latestItem : undefined;
+}
 
 export type Day = {
   session: DaySession;

@@ -2,7 +2,6 @@ import {AppError} from '../../api/errors';
 import type {AppThunk} from '../../store/createStore';
 import {
   type Change,
-  isRolledBack,
   type OutboxItem,
   PENDING_DELIVERY,
 } from '../../store/outboxItem';
@@ -10,6 +9,7 @@ import {removeItems, setItems} from '../../store/outboxSlice';
 import {createId} from '../../utils/createId';
 import {selectReadOnlyCause} from '../sync/selectors';
 import {createTimestamp} from '../sync/time';
+import {selectIsDiscardable} from './selectIsDiscardable';
 import {selectOutboxItem} from './selectors';
 
 /** Writes items to storage before the store, so that a screen shows only what is stored. */
@@ -99,14 +99,11 @@ export const retryItem =
     return requestSync();
   };
 
-/** Only a rolled-back item can be discarded. A money record never can. */
 export const discardItem =
   (item: OutboxItem): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, {journal}) => {
-    if (!isRolledBack(item)) {
-      throw new Error(
-        `Outbox item ${item.sequence} is not rolled back, so it cannot be discarded.`,
-      );
+  async (dispatch, getState, {journal}) => {
+    if (!selectIsDiscardable(getState(), item)) {
+      throw new Error(`Outbox item ${item.sequence} is not discardable.`);
     }
     await journal.deletePending(item);
     dispatch(deleteItems([item]));

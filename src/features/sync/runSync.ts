@@ -1,6 +1,7 @@
 import {AppError, getErrorCode} from '../../api/errors';
 import type {AppThunk} from '../../store/createStore';
 import {updateSyncStatus} from '../../store/syncSlice';
+import {discardReplacedSubmissions} from './discardReplacedSubmissions';
 import {archiveCompletedItems, replayJournal} from './journalMaintenance';
 import {pruneJournal, pruneUnusedPhotos} from './pruneFiles';
 import {pullChanges} from './pullChanges';
@@ -11,7 +12,10 @@ const exchangeChanges =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {requestSync}) => {
     try {
+      await dispatch(discardReplacedSubmissions());
       await dispatch(pushOutbox());
+      // A replayed submission can fail in the run that takes its replacement out of the outbox.
+      await dispatch(discardReplacedSubmissions());
       const {isFullSnapshot} = await dispatch(pullChanges());
       await dispatch(archiveCompletedItems());
       // The first pull of each day is a full snapshot.

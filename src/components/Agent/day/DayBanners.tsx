@@ -1,43 +1,24 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
-import {selectSyncState} from '../../../features/records/moneyRecordSelectors';
+import {selectUnsentSubmission} from '../../../features/daySessions/selectors';
 import {useDateFormat} from '../../../hooks/useDateFormat';
 import {translateReason} from '../../../locales/translateReason';
 import {useAppSelector} from '../../../store/hooks';
 import {DAY_STATUS_STYLES} from '../../common/recordStyles';
 import {StatusBanners} from '../../common/StatusBanners';
-import {SYNC_STATUS_STYLES} from '../../common/SyncBadge';
 import {Banner} from '../../ui';
+import {UnsentCloseBanner} from '../UnsentCloseBanner';
 
 type Props = {session: Schemas['DaySession']};
-
-const SubmittedBanner: FC<Props> = ({session: {submissionId, submittedAt}}) => {
-  const {t} = useTranslation();
-  const {formatTime} = useDateFormat();
-  const syncState = useAppSelector(state =>
-    selectSyncState(state, submissionId ?? ''),
-  );
-  return syncState === 'synced' ? (
-    <Banner
-      icon={DAY_STATUS_STYLES.submitted.icon}
-      title={t('day.awaitingReview')}
-      message={t('day.submittedMessage', {
-        time: submittedAt && formatTime(submittedAt),
-      })}
-    />
-  ) : (
-    <Banner
-      {...SYNC_STATUS_STYLES[syncState]}
-      title={t('day.submissionUnsent')}
-      message={t('day.submissionUnsentMessage')}
-    />
-  );
-};
 
 /** Says why the day cannot be changed, or why it needs correcting. */
 export const DayBanners: FC<Props> = ({session}) => {
   const {t} = useTranslation();
+  const {formatTime} = useDateFormat();
+  const unsentSubmission = useAppSelector(state =>
+    selectUnsentSubmission(state, session.id),
+  );
   return (
     <>
       <StatusBanners />
@@ -49,7 +30,16 @@ export const DayBanners: FC<Props> = ({session}) => {
           message={translateReason(t, session.rejectReason)}
         />
       ) : null}
-      {session.status === 'submitted' && <SubmittedBanner session={session} />}
+      {unsentSubmission && <UnsentCloseBanner submission={unsentSubmission} />}
+      {session.status === 'submitted' && !unsentSubmission && (
+        <Banner
+          icon={DAY_STATUS_STYLES.submitted.icon}
+          title={t('day.awaitingReview')}
+          message={t('day.submittedMessage', {
+            time: session.submittedAt && formatTime(session.submittedAt),
+          })}
+        />
+      )}
       {session.status === 'approved' && (
         <Banner
           tone="success"

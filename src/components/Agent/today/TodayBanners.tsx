@@ -2,6 +2,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {
+  selectTodaySessionId,
+  selectUnsentSubmission,
+} from '../../../features/daySessions/selectors';
 import {selectPendingItems} from '../../../features/outbox/selectors';
 import {
   selectUnclosedSessions,
@@ -17,6 +21,7 @@ import {useAppSelector} from '../../../store/hooks';
 import {DAY_STATUS_STYLES} from '../../common/recordStyles';
 import {Banner} from '../../ui';
 import {RouteFinishedBanner} from '../RouteFinishedBanner';
+import {UnsentCloseBanner} from '../UnsentCloseBanner';
 
 type Props = {
   overview: TodayOverview;
@@ -43,6 +48,9 @@ export const TodayBanners: FC<Props> = ({
   const {formatDay} = useDateFormat();
   const unclosedSessions = useAppSelector(selectUnclosedSessions);
   const isOffline = useAppSelector(selectIsOffline);
+  const unsentSubmission = useAppSelector(state =>
+    selectUnsentSubmission(state, selectTodaySessionId(state)),
+  );
   const {icon} = DAY_STATUS_STYLES[status];
 
   return (
@@ -55,7 +63,8 @@ export const TodayBanners: FC<Props> = ({
           message={translateReason(t, day?.session.rejectReason)}
         />
       )}
-      {status === 'submitted' && (
+      {unsentSubmission && <UnsentCloseBanner submission={unsentSubmission} />}
+      {status === 'submitted' && !unsentSubmission && (
         <Banner icon={icon} message={t('today.submitted')} />
       )}
       {status === 'approved' && (

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {selectIsDiscardable} from '../../../features/outbox/selectIsDiscardable';
 import {
   discardItem,
   discardPhoto,
@@ -11,24 +12,37 @@ import {
 import type {UnsentRow} from '../../../features/outbox/unsentRows';
 import {useErrorMessage} from '../../../hooks/useErrorMessage';
 import type {AppThunk} from '../../../store/createStore';
-import {useAppDispatch} from '../../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {spacing} from '../../../theme';
 import {Button, Column, ConfirmDialog, Row, showToast, Text} from '../../ui';
 
 type Props = {row: UnsentRow; title: string};
 
+function getConsequence(
+  {item, isPhoto, status}: UnsentRow,
+  isDiscardable: boolean,
+): 'photo' | 'change' | 'needed' | 'submission' | 'record' {
+  if (isPhoto) {
+    return 'photo';
+  }
+  if (status === 'not_saved') {
+    return isDiscardable ? 'change' : 'needed';
+  }
+  return item.entityType === 'submission' ? 'submission' : 'record';
+}
+
 /** The cause of a failure, its consequence and the remedies. A money record offers no Discard. */
-export const FailureDetails: FC<Props> = ({
-  row: {item, isPhoto, status},
-  title,
-}) => {
+export const FailureDetails: FC<Props> = ({row, title}) => {
+  const {item, isPhoto} = row;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const errorCode = (isPhoto ? item.photo : item)?.lastError ?? 'unexpected';
   const discardable = isPhoto ? 'photo' : 'change';
-  const isDiscardable = isPhoto || status === 'not_saved';
+  const isDiscardable = useAppSelector(
+    state => isPhoto || selectIsDiscardable(state, item),
+  );
 
   const runThunk = async (thunk: AppThunk<unknown>): Promise<void> => {
     setIsDiscarding(false);
@@ -45,11 +59,7 @@ export const FailureDetails: FC<Props> = ({
         {t([`errors.${errorCode}`, 'errors.unexpected'])}
       </Text>
       <Text variant="caption" tone="secondary">
-        {t(
-          isDiscardable
-            ? `sync.consequence.${discardable}`
-            : 'sync.consequence.record',
-        )}
+        {t(`sync.consequence.${getConsequence(row, isDiscardable)}`)}
       </Text>
       <Row isWrapping justify="space-between" style={styles.actions}>
         <Button
