@@ -22,3 +22,9 @@ export function sumBy<Item>(
 ): number {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
+
+export function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
+  return Array.from({length: Math.ceil(items.length / size)}, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}

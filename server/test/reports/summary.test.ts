@@ -162,6 +162,17 @@ test("another business's records are left out", async () => {
   });
 });
 
+test('a book that is read in several batches counts each loan once', async () => {
+  const {owner, addLoan} = await createTestBusiness();
+  for (let loanCount = 1; loanCount < 201; loanCount += 1) {
+    await addLoan();
+  }
+
+  const {totals} = await getReport(owner, 'summary');
+
+  expect(totals.outstanding).toBe(201 * 500_000);
+});
+
 test('a range of 366 days is accepted', async () => {
   const {head} = await createTestBusiness();
 

@@ -4,6 +4,7 @@ import {
   type CardDay,
   getWeekday,
   listDates,
+  splitIntoChunks,
 } from '@dinavaravu/domain';
 
 type CardPage = {
@@ -16,12 +17,6 @@ type CardPage = {
 const DAYS_PER_WEEK = 7;
 const DUE_COLUMN_COUNT = 4;
 const DUES_PER_PAGE = 20;
-
-function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
-  return Array.from({length: Math.ceil(items.length / size)}, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}
 
 function buildPage(
   dates: string[],

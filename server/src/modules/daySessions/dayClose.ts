@@ -7,6 +7,7 @@ import {
 import type {DaySessionRow, SubmissionRow} from '../../db/schema';
 import type {BusinessContext} from '../../db/transaction';
 import {
+  type EntryAmount,
   listSessionCashMovements,
   listSessionEntryAmounts,
   listSessionExpenses,
@@ -60,10 +61,14 @@ export function listCountedFailedItems({
 export function calculateCurrentTotals(
   context: BusinessContext,
   dayClose: DayClose,
+  storedEntries: EntryAmount[] = listSessionEntryAmounts(
+    context,
+    dayClose.session.id,
+  ),
 ): DayTotals {
   const {session, openingCash} = dayClose;
   const storedRecords = {
-    entries: listSessionEntryAmounts(context, session.id),
+    entries: storedEntries,
     expenses: listSessionExpenses(context, session.id),
     cashMovements: listSessionCashMovements(context, session.id),
   };

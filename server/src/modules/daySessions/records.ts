@@ -40,10 +40,15 @@ const getEntryAmountsQuery = prepareOnce(db =>
     .prepare(),
 );
 
+export type EntryAmount = Pick<
+  EntryRow,
+  'id' | 'amount' | 'method' | 'voidedAt'
+>;
+
 /** Reads only the columns that totals depend on. */
 export function listSessionEntryAmounts(
   {db, business}: BusinessContext,
   daySessionId: string,
-): Pick<EntryRow, 'id' | 'amount' | 'method' | 'voidedAt'>[] {
+): EntryAmount[] {
   return getEntryAmountsQuery(db).all({businessId: business.id, daySessionId});
 }

@@ -10,6 +10,7 @@ import {
   type DayClose,
   describeDaySession,
 } from '../daySessions/dayClose';
+import type {EntryAmount} from '../daySessions/records';
 
 /** A day's close with its changes after approval. `countedCash` and `variance` are null while it is open. */
 export type CurrentClose = DayTotals & {
@@ -21,9 +22,10 @@ export type CurrentClose = DayTotals & {
 export function describeCurrentClose(
   context: BusinessContext,
   dayClose: DayClose,
+  storedEntries?: EntryAmount[],
 ): CurrentClose {
   const session = describeDaySession(dayClose);
-  const totals = calculateCurrentTotals(context, dayClose);
+  const totals = calculateCurrentTotals(context, dayClose, storedEntries);
   const countedCash = session.status === 'open' ? null : session.countedCash;
   return {
     ...totals,

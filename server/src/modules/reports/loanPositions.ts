@@ -5,20 +5,21 @@ import {
   calculateLoanBalance,
   getBusinessDate,
   listTargetAmounts,
+  splitIntoChunks,
   sumAmounts,
 } from '@dinavaravu/domain';
 import type {StaffContext} from '../../context';
-import {customerRepository, loanAccountRepository} from '../../db/repositories';
-import type {LoanAccountRow} from '../../db/schema';
 import {createLineHistoryGetter} from './lineHistory';
 import {
   type DatedAmount,
-  listLoanAdjustments,
-  listPaymentsSince,
+  listLoanRecords,
   listRangeLoanIds,
+  type LoanRecords,
 } from './loanQueries';
 import type {OverdueAccount, ReportFilter} from './schemas';
 import {iterateInTimeSlices} from './timeSlicing';
+
+const LOAN_BATCH_SIZE = 200;
 
 type LoanReplay = {
   targets: DatedAmount[];
@@ -40,11 +41,9 @@ type LoanPosition = {
 /** Works back from the loan's current `paidAmount`, so it reads no entry from before the range. */
 function replayLoan(
   context: StaffContext,
-  loan: LoanAccountRow,
+  {loan, payments, adjustments}: LoanRecords,
   {from, to}: ReportFilter,
 ): LoanReplay {
-  const payments = listPaymentsSince(context, loan.id, from);
-  const adjustments = listLoanAdjustments(context, loan.id);
   const reductions = [...payments, ...adjustments];
   const initialPaidAmount = loan.paidAmount - sumAmounts(reductions);
   const paidAmount =
@@ -102,22 +101,12 @@ export async function* iterateLoanPositions(
   const isFilteredAgent = (agentId: string | null): boolean =>
     !filter.agentId || agentId === filter.agentId;
 
-  for await (const id of iterateInTimeSlices(
-    listRangeLoanIds(context, filter),
-  )) {
-    // No await separates reading the loan from reading its payments, so the two agree.
-    const loan = loanAccountRepository.getById(context, id);
-    const {lineId, name, phone} = customerRepository.getById(
-      context,
-      loan.customerId,
-    );
-    if (filter.lineId && lineId !== filter.lineId) {
-      continue;
-    }
+  function buildPosition(records: LoanRecords): LoanPosition {
+    const {id, accountNumber, instalmentAmount, customerName, phone, lineId} =
+      records.loan;
     const line = getLineHistory(lineId);
-    const {targets, balance} = replayLoan(context, loan, filter);
-    const {accountNumber, instalmentAmount} = loan;
-    yield {
+    const {targets, balance} = replayLoan(context, records, filter);
+    return {
       lineId,
       targets: targets
         .map(({date, amount}) => ({
@@ -132,7 +121,7 @@ export async function* iterateLoanPositions(
               id,
               accountNumber,
               instalmentAmount,
-              customerName: name,
+              customerName,
               phone,
               lineId,
               lineName: line.name,
@@ -140,5 +129,13 @@ export async function* iterateLoanPositions(
             }
           : null,
     };
+  }
+
+  const batches = splitIntoChunks(
+    listRangeLoanIds(context, filter),
+    LOAN_BATCH_SIZE,
+  );
+  for await (const ids of iterateInTimeSlices(batches)) {
+    yield* listLoanRecords(context, ids, filter).map(buildPosition);
   }
 }

@@ -1,8 +1,13 @@
-import {getDateStartMs} from '@dinavaravu/domain';
+import {getDateStartMs, groupBy} from '@dinavaravu/domain';
 import {and, eq, gte, isNull, lte, or, sql} from 'drizzle-orm';
 import {adjustmentRepository} from '../../db/repositories';
-import {adjustments, entries, loanAccounts} from '../../db/schema';
-import {matchPlaceholders, prepareOnce} from '../../db/statements';
+import {adjustments, customers, entries, loanAccounts} from '../../db/schema';
+import {
+  encodeList,
+  matchAny,
+  matchPlaceholders,
+  prepareSelect,
+} from '../../db/statements';
 import type {BusinessContext} from '../../db/transaction';
 import {isRunningLoan} from '../loanAccounts/queries';
 import type {ReportFilter} from './schemas';
@@ -33,30 +38,85 @@ export function listRangeLoanIds(
     .map(({id}) => id);
 }
 
-const getPaymentsQuery = prepareOnce(db =>
-  db
-    .select({date: entries.date, amount: entries.amount})
-    .from(entries)
-    .where(
-      and(
-        matchPlaceholders(entries.businessId, entries.loanAccountId),
-        gte(entries.date, sql.placeholder('from')),
-        isNull(entries.voidedAt),
+const loanIdsPlaceholder = sql.placeholder('loanIds');
+
+const selectLoans = prepareSelect(
+  {
+    id: loanAccounts.id,
+    accountNumber: loanAccounts.accountNumber,
+    scheduleType: loanAccounts.scheduleType,
+    intervalDays: loanAccounts.intervalDays,
+    instalmentAmount: loanAccounts.instalmentAmount,
+    startDate: loanAccounts.startDate,
+    totalPayable: loanAccounts.totalPayable,
+    closedWeekdays: loanAccounts.closedWeekdays,
+    paidAmount: loanAccounts.paidAmount,
+    createdDate: loanAccounts.createdDate,
+    deletedAt: loanAccounts.deletedAt,
+    lineId: customers.lineId,
+    customerName: customers.name,
+    phone: customers.phone,
+  },
+  select =>
+    select
+      .from(loanAccounts)
+      .crossJoin(customers)
+      .where(
+        and(
+          matchPlaceholders(loanAccounts.businessId),
+          matchAny(loanAccounts.id, loanIdsPlaceholder),
+          eq(customers.businessId, loanAccounts.businessId),
+          eq(customers.id, loanAccounts.customerId),
+        ),
       ),
-    )
-    .orderBy(entries.date)
-    .prepare(),
 );
 
-/** Lists the loan's entries on and after `from`, without the voided ones. */
-export function listPaymentsSince(
-  {db, business}: BusinessContext,
-  loanAccountId: string,
-  from: string,
-): DatedAmount[] {
-  return getPaymentsQuery(db).all({
-    businessId: business.id,
-    loanAccountId,
-    from,
-  });
+const selectPayments = prepareSelect(
+  {date: entries.date, amount: entries.amount},
+  select =>
+    select
+      .from(entries)
+      .where(
+        and(
+          matchPlaceholders(entries.businessId, entries.loanAccountId),
+          gte(entries.date, sql.placeholder('from')),
+          isNull(entries.voidedAt),
+        ),
+      )
+      .orderBy(entries.date),
+);
+
+const listAdjustments = adjustmentRepository.prepareFilter(
+  matchAny(adjustments.loanAccountId, loanIdsPlaceholder),
+);
+
+export type LoanRecords = {
+  loan: ReturnType<typeof selectLoans>[number];
+  payments: DatedAmount[];
+  adjustments: DatedAmount[];
+};
+
+/**
+ * Reads the loans of `ids` that are on the filter's line, each with its adjustments and its unvoided
+ * entries since `from`. The read is synchronous, so those agree with the loan's `paidAmount`.
+ */
+export function listLoanRecords(
+  context: BusinessContext,
+  ids: string[],
+  {from, lineId}: ReportFilter,
+): LoanRecords[] {
+  const {db} = context;
+  const businessId = context.business.id;
+  const loanIds = encodeList(ids);
+  const adjustmentsByLoanId = groupBy(
+    listAdjustments(context, {loanIds}),
+    adjustment => adjustment.loanAccountId,
+  );
+  return selectLoans(db, {businessId, loanIds})
+    .filter(loan => !lineId || loan.lineId === lineId)
+    .map(loan => ({
+      loan,
+      payments: selectPayments(db, {businessId, loanAccountId: loan.id, from}),
+      adjustments: adjustmentsByLoanId.get(loan.id) ?? [],
+    }));
 }

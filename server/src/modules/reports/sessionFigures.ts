@@ -59,9 +59,9 @@ export function calculateSessionFigures(
   session: DaySessionRow,
 ): SessionFigures {
   const dayClose = loadDayClose(context, session);
-  const close = describeCurrentClose(context, dayClose);
-  const variance = close.variance ?? 0;
   const storedEntries = listVisitEntries(context, session.id);
+  const close = describeCurrentClose(context, dayClose, storedEntries);
+  const variance = close.variance ?? 0;
   const storedEntriesById = new Map(
     storedEntries.map(entry => [entry.id, entry]),
   );

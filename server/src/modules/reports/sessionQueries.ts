@@ -10,7 +10,11 @@ import {
   lines,
   loanAccounts,
 } from '../../db/schema';
-import {matchPlaceholders, prepareOnce} from '../../db/statements';
+import {
+  matchPlaceholders,
+  prepareOnce,
+  prepareSelect,
+} from '../../db/statements';
 import type {BusinessContext} from '../../db/transaction';
 import type {ReportFilter} from './schemas';
 
@@ -48,20 +52,18 @@ const visitColumns = {
   voidedAt: entries.voidedAt,
 };
 
-const getVisitsQuery = prepareOnce(db =>
-  db.select(visitColumns).from(entries).where(isSessionEntry).prepare(),
+const selectVisits = prepareSelect(visitColumns, select =>
+  select.from(entries).where(isSessionEntry),
 );
 
-export type VisitEntry = ReturnType<
-  ReturnType<typeof getVisitsQuery>['all']
->[number];
+export type VisitEntry = ReturnType<typeof selectVisits>[number];
 
 /** Reads only the columns that totals and visit counts depend on. */
 export function listVisitEntries(
   {db, business}: BusinessContext,
   daySessionId: string,
 ): VisitEntry[] {
-  return getVisitsQuery(db).all({businessId: business.id, daySessionId});
+  return selectVisits(db, {businessId: business.id, daySessionId});
 }
 
 const getNamedEntriesQuery = prepareOnce(db =>
