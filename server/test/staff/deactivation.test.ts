@@ -13,7 +13,14 @@ async function createDeactivatedAgent() {
     fixture.owner
       .patch(`/staff/${fixture.agent.staff.id}`, {active: true})
       .expect(200);
-  return {...fixture, reactivateAgent};
+  async function signInAgain() {
+    const {deactivatedMemberships} = await fixture.server.signIn(
+      fixture.agent.staff.phone,
+    );
+    const [{token}] = deactivatedMemberships;
+    return {...fixture.agent, ...fixture.server.createClient(token), token};
+  }
+  return {...fixture, reactivateAgent, signInAgain};
 }
 
 test('a deactivated agent cannot pull', async () => {
@@ -60,6 +67,35 @@ test('a deactivated agent signs in without the membership', async () => {
   const {server, agent} = await createDeactivatedAgent();
 
   expect((await server.signIn(agent.staff.phone)).memberships).toEqual([]);
+});
+
+test('the token of a new sign-in writes flagged entries', async () => {
+  const {signInAgain, openDay, addEntry} = await createDeactivatedAgent();
+  const client = await signInAgain();
+  await openDay({}, client);
+
+  expect((await addEntry({}, client)).flags).toContain('after_deactivation');
+});
+
+test('the token of a new sign-in cannot pull', async () => {
+  const client = await (await createDeactivatedAgent()).signInAgain();
+
+  await expectError(client.get('/sync'), 401, 'deactivated');
+});
+
+test('a sign-in more than 30 days after the deactivation gets no token', async () => {
+  const {server, signInAgain} = await createDeactivatedAgent();
+  server.advanceTime(30 * DAY_MS + 1);
+
+  expect((await signInAgain()).token).toBeNull();
+});
+
+test('a deactivated agent cannot read a day by opening it again', async () => {
+  const {openDay, addEntry} = await createDeactivatedAgent();
+  const {id} = await openDay();
+  await addEntry();
+
+  expect(await openDay()).toEqual({id});
 });
 
 test('reactivation restores the access of an unexpired token', async () => {

@@ -11,6 +11,19 @@ const membershipSchema = z
   })
   .meta({id: 'Membership'});
 
+const deactivatedMembershipSchema = z
+  .object({
+    staffId: z.string(),
+    businessId: z.string(),
+    token: z
+      .string()
+      .nullable()
+      .describe(
+        'Writes field records only. Null from 30 days after the deactivation.',
+      ),
+  })
+  .meta({id: 'DeactivatedMembership'});
+
 export const bindingSchema = z.object({
   staff: staffSchema,
   agentCode: z.string(),
@@ -21,6 +34,7 @@ export const signInSchema = z.object({
   staff: z.union([staffSchema, z.null()]),
   agentCode: z.string().nullable(),
   memberships: z.array(membershipSchema),
+  deactivatedMemberships: z.array(deactivatedMembershipSchema),
 });
 
 export type Binding = z.infer<typeof bindingSchema>;

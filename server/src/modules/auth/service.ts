@@ -5,7 +5,7 @@ import {runInTransaction} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {consumeSignInCode} from './codes';
 import type {Binding, SignIn} from './schemas';
-import {bindToken, issueToken} from './tokens';
+import {bindToken, haveTokensExpired, issueToken} from './tokens';
 import {ensureAuthUser} from './users';
 
 function listMemberships(
@@ -19,6 +19,25 @@ function listMemberships(
     .where(and(eq(staff.authUserId, authUserId), eq(staff.active, true)))
     .orderBy(businesses.name)
     .all();
+}
+
+/** A phone that was signed out with unsent records needs a new token to push them. */
+function issueDeactivatedTokens(
+  context: RequestContext,
+  authUserId: string,
+): SignIn['deactivatedMemberships'] {
+  return context.db
+    .select()
+    .from(staff)
+    .where(and(eq(staff.authUserId, authUserId), eq(staff.active, false)))
+    .all()
+    .map(member => {
+      const membership = {businessId: member.businessId, staffId: member.id};
+      const token = haveTokensExpired(context, member)
+        ? null
+        : issueToken(context, authUserId, membership).bearerToken;
+      return {...membership, token};
+    });
 }
 
 export function signIn(
@@ -45,6 +64,7 @@ export function signIn(
         businessName,
         role: member.role,
       })),
+      deactivatedMemberships: issueDeactivatedTokens(context, token.authUserId),
     };
   });
 }

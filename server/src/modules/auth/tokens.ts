@@ -66,11 +66,17 @@ export function findTokenOwner(
 export function issueToken(
   {db, now}: RequestContext,
   authUserId: string,
+  membership?: {businessId: string; staffId: string},
 ): {bearerToken: string; token: TokenRow} {
   const bearerToken = randomBytes(24).toString('base64url');
   const token = db
     .insert(tokens)
-    .values({tokenHash: hashToken(bearerToken), authUserId, createdAt: now})
+    .values({
+      ...membership,
+      tokenHash: hashToken(bearerToken),
+      authUserId,
+      createdAt: now,
+    })
     .returning()
     .get();
   return {bearerToken, token};

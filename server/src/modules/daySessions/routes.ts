@@ -9,7 +9,6 @@ import {describeDaySessionDetail, openDaySession} from './service';
 const resource = {
   path: '/day-sessions/{id}',
   params: z.object({id: daySessionIdSchema}),
-  response: daySessionDetailSchema,
 };
 
 export const daySessionRoutes = [
@@ -20,17 +19,21 @@ export const daySessionRoutes = [
     access: 'field',
     refusalAudit: {entityType: 'daySession', action: 'refuse'},
     body: daySessionInputSchema,
-    handleRequest: ({context, params, body}) =>
-      describeDaySessionDetail(
-        context,
-        openDaySession(context, params.id, body),
-      ),
+    response: z.union([daySessionDetailSchema, z.object({id: z.string()})]),
+    handleRequest({context, params, body}) {
+      const session = openDaySession(context, params.id, body);
+      // Repeating this request must not let a deactivated caller read a day.
+      return context.staff.active
+        ? describeDaySessionDetail(context, session)
+        : {id: session.id};
+    },
   }),
   defineRoute({
     ...resource,
     method: 'get',
     summary: 'Read a day with its totals and records',
     access: 'staff',
+    response: daySessionDetailSchema,
     handleRequest({context, params}) {
       assertInScope(context, 'daySessionIds', params.id);
       return describeDaySessionDetail(
