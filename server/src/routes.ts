@@ -3,6 +3,7 @@ import {accountRoutes} from './modules/account/routes';
 import {activityRoutes} from './modules/activity/routes';
 import {adjustmentRoutes} from './modules/adjustments/routes';
 import {assignmentRoutes} from './modules/assignments/routes';
+import {auditRoutes} from './modules/audit/routes';
 import {authRoutes} from './modules/auth/routes';
 import {businessRoutes} from './modules/businesses/routes';
 import {cashRecordRoutes} from './modules/cashRecords/routes';
@@ -34,6 +35,7 @@ export const routes: Route[] = [
   ...activityRoutes,
   ...adjustmentRoutes,
   ...assignmentRoutes,
+  ...auditRoutes,
   ...authRoutes,
   ...businessRoutes,
   ...cashRecordRoutes,

@@ -11,7 +11,7 @@ import {OPERATIONS} from './operations';
 const LAPSE_EXEMPT_PATTERNS = [
   /^GET /,
   / \/(auth|account|business-deletion|subscription|media)/,
-  /^POST \/businesses$/,
+  /^POST \/(businesses|failed-records)$/,
   /^PUT \/(day-sessions|entries|expenses|cash-movements|submissions)(\/\{id\}(\/void)?)?$/,
 ];
 

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {SIGN_IN_CODE} from '../../dev/testLogins';
 import {addPhoto, createJpeg} from '../support/photos';
 import {createPhone} from '../support/testBusiness';
@@ -66,6 +67,17 @@ export const ACCESS_ROWS = {
     ({agent}) => ({body: {staffId: agent.staff.id}}),
   ],
   'POST /auth/sign-out': [TOKEN_HOLDERS],
+  'POST /failed-records': [
+    TOKEN_HOLDERS,
+    ({buildEntry}) => ({
+      body: {
+        entityType: 'entry',
+        entityId: randomUUID(),
+        isVoid: false,
+        content: buildEntry(),
+      },
+    }),
+  ],
   'POST /businesses': [
     ACTIVE_STAFF,
     () => ({body: {name: 'Murugan Finance', defaultLang: 'ta'}}),

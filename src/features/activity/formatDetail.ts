@@ -61,6 +61,7 @@ export function formatDetailValue(
       );
     case 'hasBilingualReceipts':
     case 'isAppliedToRunningLoans':
+    case 'isResolved':
       return t(value ? 'activity.value.yes' : 'activity.value.no');
     case 'order':
     case 'photo':

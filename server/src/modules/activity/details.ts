@@ -7,6 +7,7 @@ import {
 import type {BusinessContext} from '../../db/transaction';
 import type {LoggedEvent, Snapshot} from './loggedEvent';
 import {findReferencedRow} from './names';
+import {isRefusalResolved} from './refusals';
 import type {ActivityDetail} from './schemas';
 
 type Field = ActivityDetail['field'];
@@ -119,11 +120,15 @@ export function listDetails(
   const summaryFields = SUMMARY_FIELDS[entityType] ?? [];
 
   if (errorCode) {
-    return [
+    const details: ActivityDetail[] = [
       {field: 'recordType', after: entityType},
-      ...[describeField('amount')].filter(hasValue),
+      describeField('date'),
+      describeField('amount'),
+      describeField('receiptNo'),
       {field: 'errorCode', after: errorCode},
+      {field: 'isResolved', after: isRefusalResolved(context, event)},
     ];
+    return details.filter(hasValue);
   }
   if (action !== 'update') {
     return summaryFields.map(describeField).filter(hasValue);

@@ -1,6 +1,13 @@
+import {parseDaySessionId} from '@dinavaravu/domain';
 import {z} from 'zod';
 import type {AuditLogRow} from '../../db/schema';
-import {idSchema, paiseSchema} from '../../http/fields';
+import {
+  dateSchema,
+  daySessionIdSchema,
+  idSchema,
+  nameSchema,
+  paiseSchema,
+} from '../../http/fields';
 import type {ActivityDetail} from './schemas';
 
 /** The columns of a row at the time of an event. */
@@ -15,9 +22,22 @@ export type LoggedEvent = Omit<AuditLogRow, 'before' | 'after'> & {
 const refusedBodySchema = z
   .object({
     amount: paiseSchema.nullable().catch(null),
+    openingCash: paiseSchema.nullable().catch(null),
+    date: dateSchema.nullable().catch(null),
+    daySessionId: daySessionIdSchema.catch(''),
     loanAccountId: idSchema.nullable().catch(null),
+    receiptNo: nameSchema.nullable().catch(null),
   })
-  .catch({amount: null, loanAccountId: null});
+  .transform(({openingCash, daySessionId, ...body}): Snapshot =>
+    // Only a day's opening has `date`.
+    body.date
+      ? {date: body.date, amount: openingCash}
+      : {
+          ...body,
+          date: dateSchema.safeParse(parseDaySessionId(daySessionId).date).data,
+        },
+  )
+  .catch({});
 
 export function parseLoggedEvent(row: AuditLogRow): LoggedEvent {
   return {

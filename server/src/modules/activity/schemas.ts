@@ -76,6 +76,7 @@ const fieldSchema = z.enum([
   'totalOutstanding',
   'recordType',
   'errorCode',
+  'isResolved',
 ]);
 
 const valueSchema = z

@@ -3,6 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import type {StaffContext} from '../../context';
 import {auditLog, type AuditLogRow} from '../../db/schema';
 import {ApiError} from '../../errors';
+import type {FailedRecord} from './schemas';
 
 export type AuditEvent = Pick<
   AuditLogRow,
@@ -24,10 +25,10 @@ export function recordAuditEvent(
     .run();
 }
 
-function isRefusalRecorded(
+function listMatchingEvents(
   {db, business}: StaffContext,
   event: AuditEvent,
-): boolean {
+): AuditLogRow[] {
   return db
     .select()
     .from(auditLog)
@@ -38,12 +39,15 @@ function isRefusalRecorded(
         eq(auditLog.action, event.action),
       ),
     )
-    .all()
-    .some(
-      row =>
-        row.errorCode === event.errorCode &&
-        isDeepStrictEqual(row.after, event.after ?? null),
-    );
+    .all();
+}
+
+function isRefusalRecorded(context: StaffContext, event: AuditEvent): boolean {
+  return listMatchingEvents(context, event).some(
+    row =>
+      row.errorCode === event.errorCode &&
+      isDeepStrictEqual(row.after, event.after ?? null),
+  );
 }
 
 /** Runs `storeRecord` and logs a refusal. A phone retries a refused record, so each is logged once. */
@@ -63,5 +67,22 @@ export function auditRefusal<Result>(
       recordAuditEvent(context, refusal);
     }
     throw error;
+  }
+}
+
+/** Logs a record that a phone reports as failed. `auditRefusal` has logged it unless the cause was a 500. */
+export function logFailedRecord(
+  context: StaffContext,
+  {entityType, entityId, isVoid, content}: FailedRecord,
+): void {
+  const event: AuditEvent = {
+    entityType,
+    entityId,
+    action: isVoid ? 'refuse_void' : 'refuse',
+    after: content,
+    errorCode: 'internal_error',
+  };
+  if (listMatchingEvents(context, event).length === 0) {
+    recordAuditEvent(context, event);
   }
 }
