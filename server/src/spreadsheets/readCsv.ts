@@ -37,7 +37,9 @@ function trimEmptyRows(text: string): string {
   while (EMPTY_ROW_CHARACTERS.has(text.charAt(length - 1))) {
     length -= 1;
   }
-  return text.slice(0, length);
+  // The last row keeps its own empty cells, whose number can show an unquoted comma.
+  const [lastRowEnd = ''] = text.slice(length).split(/[\r\n]/, 1);
+  return text.slice(0, length + lastRowEnd.length);
 }
 
 export function readCsv(content: Buffer): Sheet {

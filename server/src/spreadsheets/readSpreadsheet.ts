@@ -42,7 +42,7 @@ async function readSheets(content: Buffer): Promise<Sheet[]> {
     : [readCsv(content)];
 }
 
-/** Reads an .xlsx or CSV file, whatever its name, as trimmed text. Returns the sheets that have a value. */
+/** Reads an .xlsx or CSV file, whatever its name, as trimmed text. Returns the sheets that have a value or are hidden. */
 export async function readSpreadsheet(content: Buffer): Promise<Sheet[]> {
   const rawSheets = await readSheets(content);
   // Lets other requests run between the long synchronous steps.
@@ -56,13 +56,14 @@ export async function readSpreadsheet(content: Buffer): Promise<Sheet[]> {
     return text && cleanText(text);
   };
   const sheets = rawSheets
-    .map(({name, rows}) => ({
+    .map(({name, rows, ...sheet}) => ({
+      ...sheet,
       name: name && cleanText(name),
       rows: rows
         .map(({rowNumber, cells}) => ({rowNumber, cells: cells.map(cleanCell)}))
         .filter(row => row.cells.some(Boolean)),
     }))
-    .filter(sheet => sheet.rows.length > 0);
+    .filter(sheet => sheet.rows.length > 0 || sheet.isHidden);
   if (sheets.length === 0) {
     throw new ApiError('spreadsheet_empty', 'file has no rows.');
   }

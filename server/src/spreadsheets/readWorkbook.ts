@@ -1,101 +1,127 @@
-import {zipSync} from 'fflate';
-import readExcelFile from 'read-excel-file/node';
-import {Open} from 'unzipper-esm';
+import {posix} from 'node:path';
+import {isDateFormat} from 'numfmt';
 import {ApiError} from '../errors';
+import {createWorksheetReader} from './readWorksheet';
+import {assertSizeLimit, type Sheet} from './sheet';
 import {
-  assertRowLimit,
-  assertSizeLimit,
-  MAX_CELL_COUNT,
-  MAX_ROW_NUMBER,
-  MAX_UNPACKED_BYTES,
-  type Sheet,
-} from './sheet';
+  openWorkbookArchive,
+  type WorkbookArchive,
+  type XmlElement,
+} from './workbookArchive';
 
-const MAX_PART_COUNT = 500;
-/** The workbook, its styles, strings and sheets; no image, chart or pivot cache. */
-const PART_PATH_PATTERN =
-  /^xl\/(_rels\/|worksheets\/)?(?!calcChain)[^/]+\.(xml|rels)$/;
+const MAX_SHEET_COUNT = 500;
+/** The date formats that a workbook uses without declaring them. */
+const BUILT_IN_DATE_FORMAT_IDS = ['14', '15', '16', '17', '22'];
+/** Excel's own limit. */
+const MAX_FORMAT_LENGTH = 255;
 
-const EMPTY_CELL_PATTERN = /<c [^<>]*\/>/g;
-const EMPTY_ROW_PATTERN = /<row [^<>]*(\/>|><\/row>)/g;
-const ERROR_CELL_PATTERN = /(<c [^<>]*)t="e"/g;
-const UNCALCULATED_CELL_PATTERN =
-  /<c (r="\w+")[^<>]*><f>([^<]*)<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
-const ADDRESS_PATTERN = /\sr\s*=\s*["']([A-Z]*)(\d+)["']/g;
+type WorkbookIndex = {
+  sheets: {name: string; path: string; isHidden: boolean}[];
+  /** Keyed by the last segment of the relationship type, such as `styles`. */
+  pathsByType: Map<string, string>;
+  isDate1904: boolean;
+};
 
-/**
- * read-excel-file returns `#REF!` and a formula without a cached value as empty cells, which would
- * pass for "nothing paid", so they become text. It also allocates each row that is only formatted.
- */
-function rewriteSheetXml(xml: string): string {
-  return xml
-    .replace(EMPTY_CELL_PATTERN, '')
-    .replace(EMPTY_ROW_PATTERN, '')
-    .replace(ERROR_CELL_PATTERN, '$1t="str"')
-    .replace(UNCALCULATED_CELL_PATTERN, '<c $1 t="str"><v>=$2</v></c>');
+async function readIndex(archive: WorkbookArchive): Promise<WorkbookIndex> {
+  const index: WorkbookIndex = {
+    sheets: [],
+    pathsByType: new Map(),
+    isDate1904: false,
+  };
+  const pathsById = new Map<string | undefined, string>();
+  await archive.parsePart('xl/_rels/workbook.xml.rels', {
+    'Relationships/Relationship': ({attributes}) => {
+      const {Id: id, Type: type = '', Target: target = ''} = attributes;
+      const path = posix.resolve('/xl', target).slice(1);
+      pathsById.set(id, path);
+      index.pathsByType.set(posix.basename(type), path);
+    },
+  });
+  await archive.parsePart('xl/workbook.xml', {
+    'workbook/workbookPr': ({attributes: {date1904}}) => {
+      index.isDate1904 = date1904 === '1' || date1904 === 'true';
+    },
+    'sheets/sheet': ({attributes}) => {
+      const {name = '', state = 'visible', 'r:id': id} = attributes;
+      const path = pathsById.get(id) ?? '';
+      index.sheets.push({name, path, isHidden: state !== 'visible'});
+      assertSizeLimit(index.sheets.length, MAX_SHEET_COUNT, 'sheets');
+    },
+  });
+  return index;
 }
 
-/** Counts from the cell addresses. The sheet's `dimension` may claim a million empty rows. */
-function countGridCells(xml: string): number {
-  let rowCount = 0;
-  let columnCount = 1;
-  for (const [, letters = '', digits] of xml.matchAll(ADDRESS_PATTERN)) {
-    const columnNumber = [...letters].reduce(
-      (number, letter) => number * 26 + parseInt(letter, 36) - 9,
-      0,
+async function readSharedStrings(
+  archive: WorkbookArchive,
+  path: string,
+): Promise<string[]> {
+  const sharedStrings: string[] = [];
+  let sharedString = '';
+  const appendText = ({text}: XmlElement): void => {
+    sharedString += text;
+  };
+  await archive.parsePart(path, {
+    'si/t': appendText,
+    'r/t': appendText,
+    'sst/si': () => {
+      sharedStrings.push(sharedString);
+      sharedString = '';
+    },
+  });
+  return sharedStrings;
+}
+
+/** A date is stored as a number, and only the format of its style marks it as a date. */
+async function readDateStyleIndexes(
+  archive: WorkbookArchive,
+  path: string,
+): Promise<Set<number>> {
+  const dateFormatIds = new Set(BUILT_IN_DATE_FORMAT_IDS);
+  const dateStyleIndexes = new Set<number>();
+  let styleIndex = 0;
+  await archive.parsePart(path, {
+    'numFmts/numFmt': ({attributes: {numFmtId = '', formatCode = ''}}) => {
+      if (isDateFormat(formatCode.slice(0, MAX_FORMAT_LENGTH))) {
+        dateFormatIds.add(numFmtId);
+      }
+    },
+    'cellXfs/xf': ({attributes: {numFmtId = '0'}}) => {
+      if (dateFormatIds.has(numFmtId)) {
+        dateStyleIndexes.add(styleIndex);
+      }
+      styleIndex += 1;
+    },
+  });
+  return dateStyleIndexes;
+}
+
+async function readSheets(archive: WorkbookArchive): Promise<Sheet[]> {
+  const index = await readIndex(archive);
+  const stringsPath = index.pathsByType.get('sharedStrings');
+  const stylesPath = index.pathsByType.get('styles');
+  const readWorksheet = createWorksheetReader(archive, {
+    isDate1904: index.isDate1904,
+    sharedStrings: stringsPath
+      ? await readSharedStrings(archive, stringsPath)
+      : [],
+    dateStyleIndexes: stylesPath
+      ? await readDateStyleIndexes(archive, stylesPath)
+      : new Set(),
+  });
+  const sheets: Sheet[] = [];
+  for (const {name, path, isHidden} of index.sheets) {
+    sheets.push(
+      isHidden
+        ? {name, isHidden, rows: []}
+        : {name, ...(await readWorksheet(path))},
     );
-    rowCount = Math.max(rowCount, Number(digits));
-    columnCount = Math.max(columnCount, columnNumber);
   }
-  assertRowLimit(rowCount, MAX_ROW_NUMBER);
-  return rowCount * columnCount;
-}
-
-/** read-excel-file has no limits, so it receives an uncompressed archive of parts that passed ours. */
-async function repackWorkbook(content: Buffer): Promise<Buffer> {
-  const {files} = await Open.buffer(content);
-  const partFiles = files.filter(file => PART_PATH_PATTERN.test(file.path));
-  assertSizeLimit(partFiles.length, MAX_PART_COUNT, 'parts');
-  const parts: Record<string, Buffer> = {};
-  let byteCount = 0;
-  let cellCount = 0;
-  for (const file of partFiles) {
-    const chunks: Buffer[] = [];
-    // The size that an archive declares may be false, so the inflated bytes are counted.
-    for await (const chunk of file.stream()) {
-      byteCount += chunk.length;
-      assertSizeLimit(byteCount, MAX_UNPACKED_BYTES, 'bytes');
-      chunks.push(chunk);
-    }
-    const xml = rewriteSheetXml(Buffer.concat(chunks).toString());
-    cellCount += countGridCells(xml);
-    assertSizeLimit(cellCount, MAX_CELL_COUNT, 'cells');
-    parts[file.path] = Buffer.from(xml);
-  }
-  return Buffer.from(zipSync(parts, {level: 0}).buffer);
-}
-
-function formatCell(value: unknown): string {
-  if (value instanceof Date) {
-    // `toJSON` returns null for a number that is formatted as a date but out of range.
-    return value.toJSON()?.slice(0, 10) ?? '#####';
-  }
-  // A formula's result carries floating-point noise, such as 1050.4999999999998.
-  return String(
-    typeof value === 'number' ? Number(value.toFixed(6)) : (value ?? ''),
-  );
+  return sheets;
 }
 
 export async function readWorkbook(content: Buffer): Promise<Sheet[]> {
   try {
-    const sheets = await readExcelFile(await repackWorkbook(content));
-    return sheets.map(({sheet, data}) => ({
-      name: sheet,
-      rows: data.map((values, index) => ({
-        rowNumber: index + 1,
-        cells: values.map(formatCell),
-      })),
-    }));
+    return await readSheets(await openWorkbookArchive(content));
   } catch (error) {
     throw error instanceof ApiError
       ? error

@@ -4,8 +4,21 @@ import {ApiError} from '../errors';
 /** `rowNumber` is the one that Excel shows. A date cell is `YYYY-MM-DD` and an empty cell is ''. */
 export type SheetRow = {rowNumber: number; cells: string[]};
 
-/** Holds no empty row. The one sheet of a CSV file has no `name`. */
-export type Sheet = {name: string | null; rows: SheetRow[]};
+/** Cells that are merged over several rows. The value is in the first row. */
+export type MergedRange = {
+  columnIndex: number;
+  firstRowNumber: number;
+  lastRowNumber: number;
+};
+
+export type Sheet = {
+  /** Null for the one sheet of a CSV file. */
+  name: string | null;
+  /** Holds no empty row, and no row at all of a hidden sheet. */
+  rows: SheetRow[];
+  isHidden?: boolean;
+  mergedRanges?: MergedRange[];
+};
 
 export const MAX_UNPACKED_BYTES = 15 * 1024 * 1024;
 /** The last row that may hold a value, however many rows above it are empty. */
@@ -27,7 +40,7 @@ export function assertRowLimit(rowCount: number, maxRowCount: number): void {
 export function assertSizeLimit(
   size: number,
   maxSize: number,
-  unit: 'bytes' | 'cells' | 'characters' | 'parts',
+  unit: 'bytes' | 'cells' | 'characters' | 'sheets' | 'nested elements',
 ): void {
   if (size > maxSize) {
     throw new ApiError(
@@ -35,6 +48,10 @@ export function assertSizeLimit(
       `file unpacks to more than ${maxSize} ${unit}.`,
     );
   }
+}
+
+export function isCsvSheet({name}: Sheet): boolean {
+  return name === null;
 }
 
 /** Returns '' for an absent column. */

@@ -2,6 +2,8 @@ const MAX_CELL_LENGTH = 1000;
 /** Zero-width spaces and direction marks, which come with text pasted from contacts and chats. */
 const INVISIBLE_CHARACTER_PATTERN =
   /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+/** A workbook writes a carriage return as `_x000D_`. */
+const SPACING_PATTERN = /([\s\p{Cc}]|_x000D_)+/gu;
 /** `="0101"` and `'0101` are how an export keeps digits as text. */
 const TEXT_MARKER_PATTERN = /^="(.*)"$|^'(?=[\d+=@-])/;
 const TOTAL_LABEL_PATTERN =
@@ -12,7 +14,7 @@ export function cleanText(text: string): string {
     .slice(0, MAX_CELL_LENGTH)
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(SPACING_PATTERN, ' ')
     .trim()
     .replace(TEXT_MARKER_PATTERN, '$1');
 }

@@ -39,6 +39,67 @@ test.each([
   },
 );
 
+test.each([
+  ['no other change', {}, {}],
+  ['no phone', {Phone: ''}, {}],
+  ['a newer paid amount', {}, {Paid: '1500'}],
+  ['a corrected phone', {}, {Phone: '9000000202'}],
+  ['a corrected name', {}, {Name: 'Arul Kumar'}],
+  ['another line', {}, {Line: 'Temple'}],
+])(
+  'an imported row with another account number and %s is a row error',
+  async (_change, cells, changes) => {
+    const preview = await previewAfterImport(
+      buildLoanCsv({...cells, 'Account number': '7'}),
+      buildLoanCsv({...cells, ...changes, 'Account number': '8'}),
+    );
+
+    expect(preview).toMatchObject({
+      loanAccountCount: 0,
+      rowErrors: [{row: 2, value: '8', cause: 'account_changed'}],
+    });
+  },
+);
+
+test('a renumbered book neither doubles its last loan nor skips its new one', async () => {
+  const mani = {Name: 'Mani', Phone: '9000000202'};
+  const selvi = {Name: 'Selvi', Phone: '9000000203'};
+  const buildNumberedCsv = (...rows) =>
+    buildLoanCsv(
+      ...rows.map((cells, index) => ({...cells, 'Account number': index + 1})),
+    );
+
+  const preview = await previewAfterImport(
+    buildNumberedCsv({}, mani),
+    buildNumberedCsv(selvi, {}, mani),
+  );
+
+  expect(preview.rowErrors).toMatchObject([
+    {customerName: 'Selvi', cause: 'account_in_use'},
+    {customerName: 'Arul Fruits', cause: 'account_changed'},
+    {customerName: 'Mani', cause: 'account_changed'},
+  ]);
+});
+
+const TWIN_LOANS = buildLoanCsv(
+  {'Account number': '7'},
+  {'Account number': '8'},
+);
+
+test('twin loans in one file are two loans', async () => {
+  expect(await previewInNewBusiness(TWIN_LOANS)).toMatchObject({
+    loanAccountCount: 2,
+    rowErrors: [],
+  });
+});
+
+test('imported twin loans are both recognized', async () => {
+  expect(await previewAfterImport(TWIN_LOANS, TWIN_LOANS)).toMatchObject({
+    existingLoanCount: 2,
+    rowErrors: [],
+  });
+});
+
 test("adds a relative's equal loan when the file also has the stored one", async () => {
   const preview = await previewAfterImport(
     buildLoanCsv({}),

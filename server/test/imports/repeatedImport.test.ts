@@ -85,12 +85,14 @@ test.each([
   },
 );
 
-test('another account number with the same terms is another loan of the customer', async () => {
+test('a twin of a stored loan that the file also has is another loan of the customer', async () => {
   const {importFile, readBook, customer} = await createImportedBook(
     buildLoanCsv({'Account number': '7'}),
   );
 
-  await importFile(buildLoanCsv({'Account number': '8'}));
+  await importFile(
+    buildLoanCsv({'Account number': '7'}, {'Account number': '8'}),
+  );
 
   expect((await readBook()).loanAccounts.map(loan => loan.customerId)).toEqual([
     customer.id,

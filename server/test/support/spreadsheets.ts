@@ -30,12 +30,29 @@ export function buildWorkbook(rowsBySheetName) {
   ).toBuffer();
 }
 
-/** Returns `workbook` with the XML of its first sheet replaced by the result of `editXml`. */
-export function editSheetXml(workbook, editXml) {
+/** Returns `workbook` with the XML at `path` replaced by the result of `editXml`. */
+export function editPartXml(workbook, path, editXml) {
   const parts = unzipSync(workbook);
-  const path = 'xl/worksheets/sheet1.xml';
   parts[path] = strToU8(editXml(strFromU8(parts[path])));
   return Buffer.from(zipSync(parts, {level: 1}));
+}
+
+export function editSheetXml(workbook, editXml) {
+  return editPartXml(workbook, 'xl/worksheets/sheet1.xml', editXml);
+}
+
+/** Merges `ranges`, such as `A2:A4`, in the first sheet. */
+export function mergeCells(workbook, ranges) {
+  const rangesXml = ranges.map(range => `<mergeCell ref="${range}"/>`).join('');
+  return editSheetXml(workbook, xml =>
+    xml.replace('</sheetData>', `$&<mergeCells>${rangesXml}</mergeCells>`),
+  );
+}
+
+export function hideSheet(workbook, sheetName, state = 'hidden') {
+  return editPartXml(workbook, 'xl/workbook.xml', xml =>
+    xml.replace(`name="${sheetName}"`, `$& state="${state}"`),
+  );
 }
 
 export function uploadFile(client, path, content, fileName = 'book.csv') {

@@ -5,6 +5,7 @@ import {
   toNameKey,
   type LoanIdentity,
 } from './identity';
+import {findRenumberedLoans} from './renumberedLoans';
 import type {RowError} from './schemas';
 import type {StoredLoan} from './storedBook';
 
@@ -67,6 +68,7 @@ export function findConflicts<Incoming extends RowIdentity>(
       .filter(loan => !pairedLoans.has(loan))
       .flatMap(listSimilarityKeys),
   );
+  const renumberedLoans = findRenumberedLoans(fileLoans, storedLoans, pairs);
   const earlierAccountKeys = new Set<string | null>();
   // Of equal rows in several sheets, the original is the imported one, or else the first.
   const copiesByKey = groupBy(
@@ -82,8 +84,11 @@ export function findConflicts<Incoming extends RowIdentity>(
     earlierAccountKeys.add(accountKey);
 
     const stored = pairs.get(loan);
+    const renumberingCause = renumberedLoans.get(loan) ?? null;
     if (stored) {
-      return accountKey ? findAccountConflict(loan, stored) : null;
+      return accountKey
+        ? (renumberingCause ?? findAccountConflict(loan, stored))
+        : null;
     }
     const [original = loan] = copiesByKey.get(getCopyKey(loan)) ?? [];
     if (original.sheetName !== loan.sheetName) {
@@ -91,7 +96,7 @@ export function findConflicts<Incoming extends RowIdentity>(
     }
     return listSimilarityKeys(loan).some(key => unpairedKeys.has(key))
       ? 'similar_loan'
-      : null;
+      : renumberingCause;
   }
 
   return new Map(

@@ -1,19 +1,18 @@
 import {setImmediate} from 'node:timers/promises';
 import {LIMITS, type ScheduleType} from '@dinavaravu/domain';
+import {isMonthFirstColumn} from '../../spreadsheets/parseDateCell';
+import {assertRowLimit, getCell} from '../../spreadsheets/sheet';
 import {
-  isMonthFirstColumn,
-  parseDateCell,
-} from '../../spreadsheets/parseDateCell';
-import {assertRowLimit, getCell, type SheetRow} from '../../spreadsheets/sheet';
-import {isTotalLabel} from '../../spreadsheets/text';
-import {isPlaceholder} from './cellParsers';
+  findMergedAmountField,
+  findShiftedLoanRows,
+  listLoanRows,
+} from './loanRows';
 import {type LoanValues, parseLoan, type TableSettings} from './parseLoan';
 import {createRowReader, InvalidRowError} from './rowReader';
-import type {ImportField, RowError} from './schemas';
+import type {RowError} from './schemas';
 import type {LoanTable} from './tables';
 
 const ROWS_PER_BATCH = 2000;
-const DITTO_PATTERN = /^(["”“〃]|''|,,|-? ?do ?-?|ditto)$/i;
 
 export type FileLoan = LoanValues & {
   sheetName: string | null;
@@ -23,34 +22,6 @@ export type FileLoan = LoanValues & {
 };
 
 type FileContent = {loans: FileLoan[]; rowErrors: RowError[]};
-
-function resolveDittoMarks(rows: SheetRow[]): SheetRow[] {
-  let previousCells: string[] = [];
-  return rows.map(({rowNumber, cells}) => {
-    previousCells = cells.map((cell, index) =>
-      DITTO_PATTERN.test(cell) ? (previousCells[index] ?? '') : cell,
-    );
-    return {rowNumber, cells: previousCells};
-  });
-}
-
-/** False for a total, a heading, a note and a numbered but unused row. A customer may be called Total Gas. */
-function isLoanRow(table: LoanTable, row: SheetRow): boolean {
-  const {getText} = createRowReader(table, row);
-  const hasValue = (field: ImportField): boolean =>
-    !isPlaceholder(getText(field));
-  const hasDetails = hasValue('phone') || hasValue('startDate');
-  if (row.cells.some(isTotalLabel) && !parseDateCell(getText('startDate'))) {
-    return hasValue('name') && hasDetails && hasValue('instalmentAmount');
-  }
-  const isNote = row.cells.slice(1).every(cell => cell === '');
-  return (
-    !isNote &&
-    (hasValue('name') ||
-      hasDetails ||
-      (hasValue('accountNumber') && hasValue('principal')))
-  );
-}
 
 function getTableSettings({
   lineName,
@@ -67,27 +38,6 @@ function getTableSettings({
   };
 }
 
-function readLoan(
-  table: LoanTable,
-  row: SheetRow,
-  settings: TableSettings,
-): FileLoan {
-  const reader = createRowReader(table, row);
-  // In a CSV file, an unquoted comma moves each later value into the wrong column.
-  if (
-    table.headers.length > 0 &&
-    row.cells.slice(table.headers.length).some(Boolean)
-  ) {
-    throw reader.createError('name', 'extra_cells');
-  }
-  return {
-    sheetName: table.sheetName,
-    row: row.rowNumber,
-    accountColumn: table.columnsByField.get('accountNumber')?.header ?? '',
-    ...parseLoan(reader, settings),
-  };
-}
-
 /** Reads each loan row as a loan or as a row error. Other requests run between batches of rows. */
 export async function readLoans(
   tables: LoanTable[],
@@ -97,13 +47,26 @@ export async function readLoans(
   let rowCount = 0;
   for (const table of tables) {
     const settings = {...getTableSettings(table), defaultScheduleType};
-    const rows = resolveDittoMarks(
-      table.rows.filter(row => isLoanRow(table, row)),
-    );
+    const rows = listLoanRows(table);
     assertRowLimit(rowCount + rows.length, LIMITS.spreadsheetRowCount);
-    for (const row of rows) {
+    const shiftedRows = findShiftedLoanRows(table, rows);
+    for (const [index, row] of rows.entries()) {
+      const reader = createRowReader(table, row);
+      const mergedField = findMergedAmountField(table, row, rows[index + 1]);
       try {
-        content.loans.push(readLoan(table, row, settings));
+        if (shiftedRows.has(row)) {
+          throw reader.createError('name', 'extra_cells');
+        }
+        if (mergedField) {
+          throw reader.createError(mergedField, 'amount_merged');
+        }
+        content.loans.push({
+          sheetName: table.sheetName,
+          row: row.rowNumber,
+          accountColumn:
+            table.columnsByField.get('accountNumber')?.header ?? '',
+          ...parseLoan(reader, settings),
+        });
       } catch (error) {
         if (!(error instanceof InvalidRowError)) {
           throw error;

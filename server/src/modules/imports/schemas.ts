@@ -26,6 +26,7 @@ const rowErrorSchema = z
       'date_month_first',
       'amount_invalid',
       'amount_zero',
+      'amount_merged',
       'total_below_principal',
       'instalment_above_total',
       'too_many_instalments',
@@ -34,6 +35,7 @@ const rowErrorSchema = z
       'paid_balance_mismatch',
       'duplicate_account',
       'account_in_use',
+      'account_changed',
       'duplicate_row',
       'similar_loan',
     ]),
@@ -100,6 +102,9 @@ export const importPreviewSchema = z
       .describe(
         'Tables that are left out because they lack a required column.',
       ),
+    hiddenSheetNames: z
+      .array(z.string())
+      .describe('Sheets that are left out because they are hidden.'),
     futureStartCount: z
       .int()
       .describe('The number of loans that start after today.'),

@@ -45,6 +45,9 @@ async function createPreview(
     ...summarizePlan(id, plan),
     ...summarizeTables(tables),
     fileName,
+    hiddenSheetNames: sheets.flatMap(({name, isHidden}) =>
+      isHidden && name ? [name] : [],
+    ),
     defaultScheduleType: mapping.defaultScheduleType,
     futureStartCount: plan.newLoans.filter(
       loan => loan.startDate > context.today,

@@ -1,8 +1,9 @@
 import {isDeepStrictEqual} from 'node:util';
 import {IMPORT_FIELDS} from '@dinavaravu/domain';
 import {ApiError} from '../../errors';
+import {type FilledRow, fillMergedCells} from '../../spreadsheets/mergedCells';
 import {parseDateCell} from '../../spreadsheets/parseDateCell';
-import type {Sheet, SheetRow} from '../../spreadsheets/sheet';
+import {isCsvSheet, type Sheet, type SheetRow} from '../../spreadsheets/sheet';
 import {hasLostCharacters} from '../../spreadsheets/text';
 import {matchColumns, MAX_COLUMN_COUNT, type TableColumn} from './columns';
 import {matchHeader} from './headers';
@@ -13,12 +14,13 @@ const MIN_HEADER_MATCH_COUNT = 4;
 const MAX_TITLE_ROW_COUNT = 30;
 const DEFAULT_SHEET_NAME_PATTERN = /^(sheet|தாள்) ?\d*$/i;
 
-type Section = {headers: string[]; rows: SheetRow[]};
+type Section = {headers: string[]; rows: FilledRow[]};
 
 /** The rows under one header. */
 export type LoanTable = Section & {
   /** Null when the file has one sheet. */
   sheetName: string | null;
+  isCsv: boolean;
   /** The sheet's name, when no column names the line. */
   lineName: string | null;
   columns: TableColumn[];
@@ -54,8 +56,17 @@ function findUnknownHeader(rows: SheetRow[]): SheetRow | undefined {
     )[0];
 }
 
+/** A header of two rows has `Paid` under `Amount`, or `Rs.` under `Paid`. */
+function combineHeaders(upperCells: string[], lowerCells: string[]): string[] {
+  const length = Math.max(upperCells.length, lowerCells.length);
+  return Array.from({length}, (_, index) => {
+    const lowerCell = lowerCells[index] ?? '';
+    return matchHeader(lowerCell) ? lowerCell : upperCells[index] || lowerCell;
+  });
+}
+
 /** Drops the title rows. A repeated header continues its section, and a different one starts another. */
-function splitSections(rows: SheetRow[]): Section[] {
+function splitSections(rows: FilledRow[]): Section[] {
   const knownHeaders = new Set(rows.filter(isKnownHeader));
   const unknownHeader = knownHeaders.size === 0 && findUnknownHeader(rows);
   const isHeader = (row: SheetRow): boolean =>
@@ -64,10 +75,14 @@ function splitSections(rows: SheetRow[]): Section[] {
       : knownHeaders.has(row);
 
   const sections: Section[] = [];
-  for (const row of rows) {
+  for (const [index, row] of rows.entries()) {
     const section = sections.at(-1);
+    const previousRow = rows[index - 1];
     if (!isHeader(row)) {
       section?.rows.push(row);
+    } else if (row.inheritedIndexes && previousRow && isHeader(previousRow)) {
+      const headers = combineHeaders(previousRow.cells, row.cells);
+      sections.push({headers, rows: []});
     } else if (!isDeepStrictEqual(row.cells, section?.headers)) {
       sections.push({headers: row.cells, rows: []});
     }
@@ -86,7 +101,7 @@ function buildTable(
   section: Section,
   sheetName: string | null,
   mapping: ImportMapping,
-): Omit<LoanTable, 'sheetName'> {
+): Omit<LoanTable, 'sheetName' | 'isCsv'> {
   const columns = matchColumns(section.headers, section.rows, mapping.columns);
   const columnsByField = new Map(columns.map(column => [column.field, column]));
   const hasValues = (field: ImportField): boolean =>
@@ -131,18 +146,18 @@ export function findLoanTables(
   sheets: Sheet[],
   mapping: ImportMapping,
 ): LoanTable[] {
-  const tables = sheets.flatMap(({name, rows}) =>
-    splitSections(rows).map(section => ({
-      ...buildTable(section, name, mapping),
-      sheetName: sheets.length > 1 ? name : null,
+  const visibleSheets = sheets.filter(sheet => !sheet.isHidden);
+  const tables = visibleSheets.flatMap(sheet =>
+    splitSections(fillMergedCells(sheet)).map(section => ({
+      ...buildTable(section, sheet.name, mapping),
+      sheetName: visibleSheets.length > 1 ? sheet.name : null,
+      isCsv: isCsvSheet(sheet),
     })),
   );
-  if (tables.length === 0) {
+  // The loans may be in a hidden sheet, which the preview names.
+  if (tables.length === 0 && visibleSheets.length === sheets.length) {
     throw new ApiError('spreadsheet_empty', 'file has no table of loans.');
   }
-  const isCsv = sheets.every(sheet => sheet.name === null);
-  if (isCsv) {
-    tables.forEach(assertTextPreserved);
-  }
+  tables.filter(table => table.isCsv).forEach(assertTextPreserved);
   return tables;
 }

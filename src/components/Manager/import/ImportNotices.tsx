@@ -2,6 +2,7 @@ import {formatPaise} from '@dinavaravu/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ImportPreview} from '../../../features/imports/useImportPreview';
@@ -16,14 +17,20 @@ type Props = {
 
 const VISIBLE_ERROR_COUNT = 5;
 
-/** What to check before importing: the column matches and the rows that are left out. */
+/** What to check before importing: the column matches and the sheets and rows that are left out. */
 export const ImportNotices: FC<Props> = ({
   preview,
   onOpenColumns,
   onOpenRowErrors,
 }) => {
   const {t} = useTranslation();
-  const {columns, rowErrors, existingLoanCount, futureStartCount} = preview;
+  const {
+    columns,
+    rowErrors,
+    existingLoanCount,
+    futureStartCount,
+    hiddenSheetNames,
+  } = preview;
   return (
     <>
       <ListCard>
@@ -36,6 +43,16 @@ export const ImportNotices: FC<Props> = ({
           subtitle={t('import.checkColumns')}
           onPress={onOpenColumns}
         />
+        {hiddenSheetNames.length > 0 && (
+          <ListRow
+            icon={EyeOff}
+            tone="warning"
+            title={t('import.hiddenSheets', {count: hiddenSheetNames.length})}
+            subtitle={t('import.hiddenSheetsHint', {
+              sheetNames: hiddenSheetNames.map(name => `“${name}”`).join(', '),
+            })}
+          />
+        )}
         {existingLoanCount > 0 && (
           <ListRow
             icon={CopyCheck}

@@ -42,6 +42,10 @@ export const ImportSummary: FC<{preview: ImportPreview}> = ({preview}) => {
       />
     );
   }
+  const noLoansKey =
+    preview.hiddenSheetNames.length > 0
+      ? 'import.noVisibleLoans'
+      : 'import.noLoans';
   return (
     <EmptyState
       isCompact
@@ -49,7 +53,7 @@ export const ImportSummary: FC<{preview: ImportPreview}> = ({preview}) => {
       tone="warning"
       title={t('import.nothingNew')}
       message={t(
-        preview.rowErrors.length > 0 ? 'import.fixAndRepeat' : 'import.noLoans',
+        preview.rowErrors.length > 0 ? 'import.fixAndRepeat' : noLoansKey,
       )}
     />
   );
