@@ -12,6 +12,8 @@ export const ERROR_STATUSES = {
   spreadsheet_text_lost: 400,
   statement_not_recognized: 400,
   statement_row_invalid: 400,
+  statement_row_shifted: 400,
+  statement_dates_ambiguous: 400,
   invalid_code: 401,
   invalid_token: 401,
   deactivated: 401,

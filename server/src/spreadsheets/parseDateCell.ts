@@ -18,6 +18,8 @@ const WEEKDAY_PATTERN = /^(sun|mon|tue|wed|thu|fri|sat)[a-z]*/;
 const TIME_PATTERN = /[ t]\d{1,2}:\d\d.*$/;
 const ORDINAL_PATTERN = /(?<=\d)(st|nd|rd|th)\b/;
 
+export type DateParser = (text: string) => string | null;
+
 function splitDate(text: string): string[] {
   const dateText = text
     .toLowerCase()
@@ -65,10 +67,16 @@ export function parseDateCell(text: string): string | null {
     : buildDate(third, second, first);
 }
 
-/** Returns the month-first reading of a numeric date, which only serves to detect such a file. */
+/** Returns the month-first reading of a numeric date such as `12/5/26`. */
 export function parseMonthFirstDate(text: string): string | null {
   const [month = '', day = '', year = ''] = splitDate(text);
   return isNumeric(month) ? buildDate(year, month, day) : null;
+}
+
+/** Excel turns the month-first `12/5/26` into a date cell for 12 May. Returns 5 December for that cell. */
+export function parseSwappedDateCell(text: string): string | null {
+  const [year = '', day = '', month = ''] = splitDate(text);
+  return year.length === 4 ? buildDate(year, month, day) : null;
 }
 
 /** Tests whether a column has a date such as `8/31/26` and none such as `31/8/26`. */

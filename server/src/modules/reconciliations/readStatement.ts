@@ -1,8 +1,9 @@
 import {ApiError} from '../../errors';
 import {parseAmountCell} from '../../spreadsheets/parseAmountCell';
 import {getCell, type Sheet} from '../../spreadsheets/sheet';
+import {type DateEvidence, resolveDates} from './dateOrder';
 import {isUpiNarration, isUtr, listReferences} from './references';
-import {findPeriod, type Period} from './statementPeriod';
+import type {Period} from './statementPeriod';
 import {
   createRowError,
   listTransactions,
@@ -10,15 +11,15 @@ import {
 } from './statementRows';
 
 /** `amount` is negative for a debit. */
-type Transfer = {
-  date: string;
+export type Transfer = {
+  transaction: Transaction;
   amount: number;
   narration: string;
   references: string[];
 };
 
 /** A transfer whose `amount` is positive. */
-export type Credit = Transfer;
+export type Credit = Omit<Transfer, 'transaction'> & {date: string};
 
 export type Statement = Period & {credits: Credit[]};
 
@@ -60,7 +61,7 @@ function readAmount(transaction: Transaction): number {
 }
 
 function readTransfer(transaction: Transaction): Transfer {
-  const {date, columns, rows} = transaction;
+  const {columns, rows} = transaction;
   const joinTexts = (separator: string): string =>
     columns.texts
       .map(index => rows.map(row => getCell(row, index)).join(separator))
@@ -79,7 +80,7 @@ function readTransfer(transaction: Transaction): Transfer {
   if (amount > 0 && isUpiNarration(narration) && isReferenceLost) {
     throw createRowError(rows[0], 'reference', narration);
   }
-  return {date, amount, narration, references};
+  return {transaction, amount, narration, references};
 }
 
 function isPaid(transaction: Transaction): boolean {
@@ -89,7 +90,7 @@ function isPaid(transaction: Transaction): boolean {
 }
 
 /** A debit and a credit with the same UTR and amount are a payment and its reversal. */
-function listUnreversedCredits(transfers: Transfer[]): Credit[] {
+function listUnreversedCredits(transfers: Transfer[]): Transfer[] {
   const getReversalKey = ({
     amount,
     narration,
@@ -110,22 +111,19 @@ function listUnreversedCredits(transfers: Transfer[]): Credit[] {
   );
 }
 
-export function readStatement(sheets: Sheet[]): Statement {
-  const transactions = sheets.flatMap(sheet => listTransactions(sheet.rows));
-  const period = findPeriod(
-    sheets,
-    transactions.map(transaction => transaction.date),
-  );
-  if (!period) {
+export function readStatement(
+  sheets: Sheet[],
+  evidence: DateEvidence,
+): Statement {
+  const transactions = sheets.flatMap(listTransactions);
+  if (transactions.length === 0) {
     throw new ApiError(
       'statement_not_recognized',
       'file has no transactions under a header with date, narration and credit or amount columns.',
     );
   }
-  return {
-    ...period,
-    credits: listUnreversedCredits(
-      transactions.filter(isPaid).map(readTransfer),
-    ),
-  };
+  const credits = listUnreversedCredits(
+    transactions.filter(isPaid).map(readTransfer),
+  );
+  return resolveDates({sheets, transactions, credits}, evidence);
 }

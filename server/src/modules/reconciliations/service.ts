@@ -8,13 +8,24 @@ import type {UploadedFile} from '../../http/defineRoute';
 import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
 import {runExclusively} from '../../runExclusively';
 import {assertWritable} from '../subscription/service';
-import {matchEntries, type MatchItem} from './matchEntries';
+import {matchEntries, type MatchItem, type UpiEntry} from './matchEntries';
 import {insertItem, listUpiEntries, setUpiMatchStatus} from './queries';
 import {readStatement, type Statement} from './readStatement';
 import type {Reconciliation} from './schemas';
+import type {Period} from './statementPeriod';
 
 /** A customer may pay some days before the visit at which the agent records it. */
 const SEARCH_MARGIN_DAYS = 7;
+
+function listNearbyEntries(
+  context: StaffContext,
+  {fromDate, toDate}: Period,
+): UpiEntry[] {
+  return listUpiEntries(context, {
+    fromDate: addDays(fromDate, -SEARCH_MARGIN_DAYS),
+    toDate: addDays(toDate, SEARCH_MARGIN_DAYS),
+  });
+}
 
 function calculateTotals(items: MatchItem[]): Reconciliation['totals'] {
   const getTotal = (
@@ -37,10 +48,7 @@ function storeResult(
   statement: Statement,
 ): Reconciliation {
   const {fromDate, toDate} = statement;
-  const entries = listUpiEntries(context, {
-    fromDate: addDays(fromDate, -SEARCH_MARGIN_DAYS),
-    toDate: addDays(toDate, SEARCH_MARGIN_DAYS),
-  });
+  const entries = listNearbyEntries(context, statement);
   const {items, foundEarlierCount} = matchEntries(statement, entries);
   const reconciliation = {
     id: randomUUID(),
@@ -84,7 +92,10 @@ export async function reconcileStatement(
 ): Promise<Reconciliation> {
   assertWritable(context);
   const statement = await runExclusively(async () =>
-    readStatement(await readSpreadsheet(content)),
+    readStatement(await readSpreadsheet(content), {
+      today: context.today,
+      listNearbyEntries: period => listNearbyEntries(context, period),
+    }),
   );
   await setImmediate();
   return runInTransaction(context.db, () =>

@@ -1,7 +1,8 @@
 import {toKeyword} from '../../spreadsheets/text';
 
-/** Cell indexes. */
+/** The header's cells, and indexes into a row's cells. */
 export type StatementColumns = {
+  headers: string[];
   date: number;
   /** A credit column, or one column for credits and debits. */
   amount: number;
@@ -57,12 +58,19 @@ export function findStatementColumns(cells: string[]): StatementColumns | null {
   }
   const [status] = listIndexes(STATUS_PATTERN);
   if (credit !== undefined) {
-    return {date, amount, texts, status, debit: listIndexes(DEBIT_PATTERN)[0]};
+    return {
+      headers: cells,
+      date,
+      amount,
+      texts,
+      status,
+      debit: listIndexes(DEBIT_PATTERN)[0],
+    };
   }
   // A second Dr/Cr column belongs to the balance.
   const [direction] = [
     ...listIndexes(DIRECTION_PATTERN),
     ...listIndexes(TYPE_PATTERN),
   ];
-  return {date, amount, texts, status, direction};
+  return {headers: cells, date, amount, texts, status, direction};
 }
