@@ -1,6 +1,6 @@
 import {posix} from 'node:path';
-import {isDateFormat} from 'numfmt';
 import {ApiError} from '../errors';
+import {readFormatKinds} from './readFormatKinds';
 import {createWorksheetReader} from './readWorksheet';
 import {assertSizeLimit, type Sheet} from './sheet';
 import {
@@ -10,10 +10,6 @@ import {
 } from './workbookArchive';
 
 const MAX_SHEET_COUNT = 500;
-/** The date formats that a workbook uses without declaring them. */
-const BUILT_IN_DATE_FORMAT_IDS = ['14', '15', '16', '17', '22'];
-/** Excel's own limit. */
-const MAX_FORMAT_LENGTH = 255;
 
 type WorkbookIndex = {
   sheets: {name: string; path: string; isHidden: boolean}[];
@@ -71,30 +67,6 @@ async function readSharedStrings(
   return sharedStrings;
 }
 
-/** A date is stored as a number, and only the format of its style marks it as a date. */
-async function readDateStyleIndexes(
-  archive: WorkbookArchive,
-  path: string,
-): Promise<Set<number>> {
-  const dateFormatIds = new Set(BUILT_IN_DATE_FORMAT_IDS);
-  const dateStyleIndexes = new Set<number>();
-  let styleIndex = 0;
-  await archive.parsePart(path, {
-    'numFmts/numFmt': ({attributes: {numFmtId = '', formatCode = ''}}) => {
-      if (isDateFormat(formatCode.slice(0, MAX_FORMAT_LENGTH))) {
-        dateFormatIds.add(numFmtId);
-      }
-    },
-    'cellXfs/xf': ({attributes: {numFmtId = '0'}}) => {
-      if (dateFormatIds.has(numFmtId)) {
-        dateStyleIndexes.add(styleIndex);
-      }
-      styleIndex += 1;
-    },
-  });
-  return dateStyleIndexes;
-}
-
 async function readSheets(archive: WorkbookArchive): Promise<Sheet[]> {
   const index = await readIndex(archive);
   const stringsPath = index.pathsByType.get('sharedStrings');
@@ -104,9 +76,7 @@ async function readSheets(archive: WorkbookArchive): Promise<Sheet[]> {
     sharedStrings: stringsPath
       ? await readSharedStrings(archive, stringsPath)
       : [],
-    dateStyleIndexes: stylesPath
-      ? await readDateStyleIndexes(archive, stylesPath)
-      : new Set(),
+    formatKinds: stylesPath ? await readFormatKinds(archive, stylesPath) : [],
   });
   const sheets: Sheet[] = [];
   for (const {name, path, isHidden} of index.sheets) {

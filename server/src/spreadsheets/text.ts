@@ -6,6 +6,7 @@ const INVISIBLE_CHARACTER_PATTERN =
 const SPACING_PATTERN = /([\s\p{Cc}]|_x000D_)+/gu;
 /** `="0101"` and `'0101` are how an export keeps digits as text. */
 const TEXT_MARKER_PATTERN = /^="(.*)"$|^'(?=[\d+=@-])/;
+const TAMIL_DIGITS = '௦௧௨௩௪௫௬௭௮௯';
 const TOTAL_LABEL_PATTERN =
   /(^|[^\p{L}\p{M}])((sub|grand)?totals?|மொத்தம்|கூட்டுத்தொகை)($|[^\p{L}\p{M}])/iu;
 
@@ -14,6 +15,7 @@ export function cleanText(text: string): string {
     .slice(0, MAX_CELL_LENGTH)
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(/[௦-௯]/g, digit => String(TAMIL_DIGITS.indexOf(digit)))
     .replace(SPACING_PATTERN, ' ')
     .trim()
     .replace(TEXT_MARKER_PATTERN, '$1');

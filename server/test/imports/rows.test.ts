@@ -23,6 +23,8 @@ test.each([
   ],
   [{Schedule: 'வார வசூல்'}, {scheduleType: 'weekly'}],
   [{Paid: '３６００'}, {openingPaidAmount: 360_000}],
+  [{Paid: '௩,௬௦௦'}, {openingPaidAmount: 360_000}],
+  [{'Start date': '௧௫/௧௨/௨௦௨௬'}, {startDate: '2026-12-15'}],
   [{Paid: ''}, {outstanding: 600_000}],
   [{Paid: '1000', Balance: '5000'}, {outstanding: 500_000}],
   [{Paid: '', Balance: '4000'}, {outstanding: 400_000}],

@@ -153,6 +153,16 @@ test.each(
         ['', '', '', '', '', '', '131000', '157600'],
         ['Checked by Lakshmi'],
       ]),
+    'a total row that has a line, a schedule and a date': () =>
+      `${CLEAN_FILE}Temple,,Total,,daily,2027-01-08,131000,157600,6080,33949.50`,
+    'a total that is carried forward': () =>
+      buildCsv([
+        ...MARKET_ROWS,
+        ['', '', 'C/F', '', '', '', '23000', '28000'],
+        ...TEMPLE_ROWS,
+      ]),
+    'a note in the name column': () =>
+      buildCsv([...CLEAN_ROWS, ['', '', 'Fathima closes next month']]),
     'a ditto mark': () =>
       buildCsv(CLEAN_ROWS.with(2, CLEAN_ROWS[2].with(0, '"'))),
     'the ditto word "do"': () =>

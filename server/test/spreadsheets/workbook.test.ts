@@ -96,15 +96,26 @@ test('reads a date of the 1904 date system', async () => {
   expect(await readRows(workbook)).toMatchObject([{cells: ['2026-12-05']}]);
 });
 
-test('does not take a rupee format for a date format', async () => {
-  const workbook = editPartXml(
-    await buildWorkbook({Book: [['2026-12-05']]}),
-    'xl/styles.xml',
-    xml => xml.replace('dd/mm/yyyy', '&quot;Rs.&quot; #,##0;[Red]-#,##0'),
-  );
+test.each([
+  ['2026-12-05', '[$-449]d mmmm yyyy', '2026-12-05'],
+  ['2026-12-05', 'mmm-yy', '2026-12-05'],
+  ['2026-12-01', 'mmm-yy', '2026-12'],
+  ['2026-12-05', '&quot;Rs.&quot; #,##0;[Red]-#,##0', '46361'],
+  ['2026-12-05', '0%', '4636100%'],
+])(
+  'reads the serial number of %s in the format %s as %s',
+  async (date, formatCode, expectedText) => {
+    const workbook = await buildWorkbook({Book: [[date]]});
 
-  expect(await readRows(workbook)).toMatchObject([{cells: ['46361']}]);
-});
+    const rows = await readRows(
+      editPartXml(workbook, 'xl/styles.xml', xml =>
+        xml.replace('dd/mm/yyyy', formatCode),
+      ),
+    );
+
+    expect(rows).toMatchObject([{cells: [expectedText]}]);
+  },
+);
 
 test('does not unpack a hidden sheet', async () => {
   const workbook = editSheetXml(

@@ -2,12 +2,15 @@ import {type FilledRow, isInherited} from '../../spreadsheets/mergedCells';
 import {parseDateCell} from '../../spreadsheets/parseDateCell';
 import {getCell} from '../../spreadsheets/sheet';
 import {findShiftedRows} from '../../spreadsheets/shiftedRows';
-import {isTotalLabel} from '../../spreadsheets/text';
+import {isTotalLabel, toKeyword} from '../../spreadsheets/text';
 import {isPlaceholder} from './cellParsers';
 import type {ImportField} from './schemas';
 import type {LoanTable} from './tables';
 
 const DITTO_PATTERN = /^(["”“〃]|''|,,|-? ?do ?-?|ditto)$/i;
+/** The keywords of labels that are never a customer's whole name. */
+const SUM_KEYWORD_PATTERN =
+  /^((sub|grand|page|line)?totals?(ason\d*)?|[bc]f|(brought|carried)forward|மொத்தம்|கூட்டுத்தொகை)$/;
 const AMOUNT_FIELDS: ImportField[] = [
   'principal',
   'totalPayable',
@@ -34,6 +37,12 @@ function isLoanRow({columnsByField}: LoanTable, row: FilledRow): boolean {
   };
   const hasValue = (field: ImportField): boolean =>
     !isPlaceholder(getOwnText(field));
+  if (
+    SUM_KEYWORD_PATTERN.test(toKeyword(getOwnText('name'))) &&
+    !hasValue('phone')
+  ) {
+    return false;
+  }
   const hasDetails = hasValue('phone') || hasValue('startDate');
   if (row.cells.some(isTotalLabel) && !parseDateCell(getOwnText('startDate'))) {
     return hasValue('name') && hasDetails && hasValue('instalmentAmount');
@@ -46,7 +55,7 @@ function isLoanRow({columnsByField}: LoanTable, row: FilledRow): boolean {
       AMOUNT_FIELDS.some(hasValue)
     );
   }
-  const isNote = row.cells.slice(1).every(cell => cell === '');
+  const isNote = row.cells.filter(Boolean).length === 1;
   return (
     !isNote &&
     (hasValue('name') ||
