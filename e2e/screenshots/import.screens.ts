@@ -1,8 +1,14 @@
 import {lapseSubscription} from '../../server/test/support/businessEvents';
 import {
   buildLoanCsv,
+  buildLoanRows,
   readSampleFile,
 } from '../../server/test/support/loanFiles';
+import {
+  buildWorkbook,
+  hideSheet,
+  mergeCells,
+} from '../../server/test/support/spreadsheets';
 import {openImport, pickLoanFile} from '../support/spreadsheets';
 import {captureScreen, expect, test} from './support/fixtures';
 
@@ -114,4 +120,20 @@ test('a lapsed subscription', async ({business, openApp}) => {
   await pickLoanFile(app, buildLoanCsv({}));
   await expect(app.getButton(app.t('import.chooseFile'))).toBeDisabled();
   await captureScreen(app, '14-lapsed');
+});
+
+test('a hidden sheet and a merged amount', async ({business, openApp}) => {
+  const workbook = await buildWorkbook({
+    Book: buildLoanRows([{}, {}, {Name: 'Meena Stores'}]),
+    'பழைய கணக்கு 2025': buildLoanRows(),
+  });
+  const app = await openImport(await openApp(business.owner.staff.phone));
+  await pickLoanFile(
+    app,
+    hideSheet(mergeCells(workbook, ['J2:J3']), 'பழைய கணக்கு 2025'),
+  );
+  await expect(
+    app.getText(app.t('import.hiddenSheets', {count: 1})),
+  ).toBeVisible();
+  await captureScreen(app, '15-hidden-sheet');
 });
