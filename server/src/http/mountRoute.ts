@@ -7,7 +7,8 @@ import express, {
 } from 'express';
 import multer from 'multer';
 import type {z} from 'zod';
-import type {AppContext, RequestContext} from '../context';
+import type {AppContext} from '../context';
+import {runInGroupCommit} from '../db/groupCommit';
 import {runInTransaction} from '../db/transaction';
 import {ApiError} from '../errors';
 import {auditRefusal} from '../modules/audit/service';
@@ -58,10 +59,12 @@ function getUploadedFile({file}: Request): UploadedFile {
 }
 
 function runRoute(
+  appContext: AppContext,
   route: Route,
-  context: RequestContext,
   request: Request,
 ): unknown {
+  // No await separates this call from the handler, so it sees current staff and business rows.
+  const context = authorizeRequest(appContext, route.access, request);
   const callHandler = (): unknown =>
     route.handleRequest({
       context,
@@ -151,11 +154,13 @@ export function mountRoute(
     : express.json({limit: MAX_JSON_BYTES});
   const parsers = route.method === 'get' ? [] : [parseBody];
   const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');
+  const isFieldRecordWrite = route.access === 'field' && route.method === 'put';
 
   app[route.method](expressPath, ...parsers, async (request, response) => {
-    // No await separates these two calls, so the handler sees current staff and business rows.
-    const context = authorizeRequest(appContext, route.access, request);
-    const result = await runRoute(route, context, request);
+    const getResult = (): unknown => runRoute(appContext, route, request);
+    const result = await (isFieldRecordWrite
+      ? runInGroupCommit(appContext.db, getResult)
+      : getResult());
     if (Array.isArray(route.response)) {
       sendFile(response, result as FileResponse);
     } else {
