@@ -65,11 +65,13 @@ test('a close can restate the opening cash', async ({business, openApp}) => {
   await app.fillField('Corrected opening cash', '100');
   await submitClose(app);
 
-  expect(await business.getSession()).toMatchObject({
-    originalOpeningCash: 100_000,
-    openingCash: 10_000,
-    variance: 0,
-  });
+  await expect
+    .poll(() => business.getSession())
+    .toMatchObject({
+      originalOpeningCash: 100_000,
+      openingCash: 10_000,
+      variance: 0,
+    });
 });
 
 test('a void after approval leaves the approved totals frozen', async ({
@@ -119,11 +121,13 @@ test('a rejected earlier day is corrected and submitted again', async ({
   await app.fillField('Counted cash', '1500');
   await submitClose(app);
 
-  expect(await business.getSession(daySessionId)).toMatchObject({
-    status: 'submitted',
-    cashCollected: 50_000,
-    variance: 0,
-  });
+  await expect
+    .poll(() => business.getSession(daySessionId))
+    .toMatchObject({
+      status: 'submitted',
+      cashCollected: 50_000,
+      variance: 0,
+    });
 });
 
 test('a close that the server refuses says so and offers Submit again', async ({

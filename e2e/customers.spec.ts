@@ -182,9 +182,9 @@ test('the call button opens the dialer', async ({business, openApp}) => {
   await getRow(app, name).click();
   await app.pressButton('Call Raja');
 
-  expect((await app.readDevice()).sharedItems).toEqual([
-    {kind: 'dialer', phone},
-  ]);
+  await expect
+    .poll(async () => (await app.readDevice()).sharedItems)
+    .toEqual([{kind: 'dialer', phone}]);
 });
 
 test("the Statement link lists the customer's entries", async ({

@@ -76,5 +76,7 @@ test('cash movements change the expected cash on the phone and the server', asyn
   await expect(app.getByRole('group', 'Cash in hand')).toContainText(
     '₹1,200.00',
   );
-  expect((await business.getSession()).expectedCash).toBe(120_000);
+  await expect
+    .poll(() => business.getSession())
+    .toMatchObject({expectedCash: 120_000});
 });

@@ -27,7 +27,9 @@ test('location is explained before the system prompt', async ({
 
   await app.pressButton('Continue');
 
-  expect((await app.readDevice()).shownPrompts).toEqual(['location']);
+  await expect
+    .poll(async () => (await app.readDevice()).shownPrompts)
+    .toEqual(['location']);
 });
 
 test('after a refusal the app asks once more, then saves without a location', async ({
@@ -63,7 +65,9 @@ test('a denied camera links to system settings and keeps the form', async ({
   await app.pressButton('Open settings');
   await app.pressButton('Save ₹500.00 UPI');
 
-  expect((await app.readDevice()).settingsOpenCount).toBe(1);
+  await expect
+    .poll(async () => (await app.readDevice()).settingsOpenCount)
+    .toBe(1);
   await expect(app.getText(app.t('validation.proof_required'))).toBeVisible();
   await expect(app.getField('UPI reference')).toHaveValue('700812345678');
 });

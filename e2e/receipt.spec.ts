@@ -21,12 +21,14 @@ test('Share hands the English and Tamil text to the share sheet', async ({
 
   await app.pressButton('Share receipt');
 
-  expect((await app.readDevice()).sharedItems).toEqual([
-    {
-      kind: 'text',
-      message: expect.stringMatching(/Amount: ₹500.00.*தொகை: ₹500.00/s),
-    },
-  ]);
+  await expect
+    .poll(async () => (await app.readDevice()).sharedItems)
+    .toEqual([
+      {
+        kind: 'text',
+        message: expect.stringMatching(/Amount: ₹500.00.*தொகை: ₹500.00/s),
+      },
+    ]);
 });
 
 test('WhatsApp and SMS are addressed to the customer', async ({
@@ -38,10 +40,12 @@ test('WhatsApp and SMS are addressed to the customer', async ({
   await app.pressButton('Send by WhatsApp');
   await app.pressButton('Send by SMS');
 
-  expect((await app.readDevice()).sharedItems).toMatchObject([
-    {kind: 'whatsApp', phone: CUSTOMER_PHONE},
-    {kind: 'sms', phone: CUSTOMER_PHONE},
-  ]);
+  await expect
+    .poll(async () => (await app.readDevice()).sharedItems)
+    .toMatchObject([
+      {kind: 'whatsApp', phone: CUSTOMER_PHONE},
+      {kind: 'sms', phone: CUSTOMER_PHONE},
+    ]);
 });
 
 test('a phone without WhatsApp suggests SMS', async ({business, openApp}) => {

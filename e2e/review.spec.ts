@@ -38,7 +38,10 @@ test('an entry that arrives during the review stops the approval and shows the n
   const app = await openApp(business.head.staff.phone);
   await openClose(app);
   await expect(getFigure(app, 'Variance')).toContainText('₹0.00');
-  await business.addEntry();
+  await app.page.route('**/submissions/*/review', async route => {
+    await business.addEntry();
+    await route.continue();
+  });
 
   await approveClose(app);
 

@@ -74,13 +74,15 @@ test('an owner invites a head and tells them on WhatsApp', async ({
   await app.pressButton('Send by WhatsApp');
 
   await expect(app.getText('4 active')).toBeVisible();
-  expect((await app.readDevice()).sharedItems).toEqual([
-    {
-      kind: 'whatsApp',
-      phone: '+919840012345',
-      message: expect.stringContaining('Sri Lakshmi Finance'),
-    },
-  ]);
+  await expect
+    .poll(async () => (await app.readDevice()).sharedItems)
+    .toEqual([
+      {
+        kind: 'whatsApp',
+        phone: '+919840012345',
+        message: expect.stringContaining('Sri Lakshmi Finance'),
+      },
+    ]);
   expect((await server.signIn('+919840012345')).staff).toMatchObject({
     name: 'Kavitha',
     role: 'head',

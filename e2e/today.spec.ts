@@ -18,7 +18,9 @@ test('an agent opens the day with the opening cash', async ({
 
   await expect(app.getButton('Next: Meena Stores')).toBeVisible();
   await app.waitUntilSynced();
-  expect(await business.getSession()).toMatchObject({openingCash: 125_050});
+  await expect
+    .poll(() => business.getSession())
+    .toMatchObject({openingCash: 125_050});
 });
 
 test('Today sums the day against what is due', async ({business, openApp}) => {

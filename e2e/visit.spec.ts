@@ -104,9 +104,9 @@ test('the call button dials the customer', async ({business, openApp}) => {
 
   await app.pressButton('Call Meena Stores');
 
-  expect((await app.readDevice()).sharedItems).toEqual([
-    {kind: 'dialer', phone},
-  ]);
+  await expect
+    .poll(async () => (await app.readDevice()).sharedItems)
+    .toEqual([{kind: 'dialer', phone}]);
 });
 
 test('the position of a visit becomes the pin of a customer who has none', async ({

@@ -32,12 +32,14 @@ test('acceptance check 8: a close with a variance needs a note', async ({
 
   await app.fillField('Note', 'Gave too much change');
   await submitClose(app);
-  expect(await business.getSession()).toMatchObject({
-    status: 'submitted',
-    expectedCash: 380_000,
-    variance: -5_000,
-    varianceNote: 'Gave too much change',
-  });
+  await expect
+    .poll(() => business.getSession())
+    .toMatchObject({
+      status: 'submitted',
+      expectedCash: 380_000,
+      variance: -5_000,
+      varianceNote: 'Gave too much change',
+    });
 });
 
 test('acceptance check 9: a pending entry blocks Submit', async ({

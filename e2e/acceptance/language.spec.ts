@@ -22,9 +22,11 @@ test('acceptance check 11: after a switch to Tamil, labels and the receipt text 
     await expect(
       app.page.getByRole('button', {name: buttonName}).first(),
     ).toBeVisible();
-    expect(
-      listEnglishWords(await app.page.locator('#root').innerText()),
-    ).toEqual([]);
+    await expect
+      .poll(async () =>
+        listEnglishWords(await app.page.locator('#root').innerText()),
+      )
+      .toEqual([]);
   };
 
   await openSetting(app, 'Language');
