@@ -1,11 +1,18 @@
-import {ROLES} from '@dinavaravu/domain';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import type {FC} from 'react';
+import {type FC, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StaffSection} from '../../components/Settings/staff/StaffSection';
-import {Button, EmptyState, Screen, StackHeader} from '../../components/ui';
+import {StyleSheet} from 'react-native';
+import {StaffRow} from '../../components/Settings/staff/StaffRow';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  ScreenList,
+  StackHeader,
+} from '../../components/ui';
 import {selectStaff} from '../../features/records/cacheSelectors';
+import {buildStaffRows} from '../../features/staff/staffRows';
 import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
 import {useSyncRefresh} from '../../features/sync/useSyncRefresh';
 import type {AppScreenProps} from '../../navigation/types';
@@ -14,15 +21,16 @@ import {useAppSelector} from '../../store/hooks';
 export const StaffScreen: FC<AppScreenProps<'Staff'>> = ({navigation}) => {
   const {t} = useTranslation();
   const staff = useAppSelector(selectStaff);
-  const activeStaff = staff.filter(member => member.active);
+  const rows = useMemo(() => buildStaffRows(staff), [staff]);
+  const activeCount = staff.filter(member => member.active).length;
 
   return (
     <Screen
-      {...useSyncRefresh()}
+      isScrollable={false}
       header={
         <StackHeader
           title={t('staff.title')}
-          subtitle={t('staff.activeCount', {activeCount: activeStaff.length})}
+          subtitle={t('staff.activeCount', {activeCount})}
         />
       }
       footer={
@@ -33,24 +41,26 @@ export const StaffScreen: FC<AppScreenProps<'Staff'>> = ({navigation}) => {
           onPress={() => navigation.navigate('StaffForm')}
         />
       }>
-      {ROLES.map(role => (
-        <StaffSection
-          key={role}
-          title={t(`domain.role.${role}`)}
-          members={activeStaff.filter(member => member.role === role)}
-        />
-      ))}
-      <StaffSection
-        title={t('staff.inactive')}
-        members={staff.filter(member => !member.active)}
+      <ScreenList
+        {...useSyncRefresh()}
+        variant="plain"
+        data={rows}
+        keyExtractor={row => row.key}
+        getItemType={row => row.type}
+        renderItem={({item}) => <StaffRow row={item} />}
+        ListFooterComponent={
+          staff.length === 1 ? (
+            <EmptyState
+              icon={Users}
+              title={t('staff.emptyTitle')}
+              message={t('staff.emptyMessage')}
+            />
+          ) : null
+        }
+        ListFooterComponentStyle={styles.footer}
       />
-      {staff.length === 1 && (
-        <EmptyState
-          icon={Users}
-          title={t('staff.emptyTitle')}
-          message={t('staff.emptyMessage')}
-        />
-      )}
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({footer: {flexGrow: 1}});
