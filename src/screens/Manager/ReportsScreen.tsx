@@ -13,6 +13,7 @@ import {ReportHeader} from '../../components/Manager/reports/ReportHeader';
 import {REPORT_STYLES} from '../../components/Manager/reports/reportStyles';
 import {
   Card,
+  Column,
   IconButton,
   ListCard,
   ListRow,
@@ -87,10 +88,17 @@ export const ReportsScreen: FC<AppScreenProps<'Reports'>> = ({navigation}) => {
         query={query}
         skeleton={
           <Card>
-            <Skeleton width="30%" />
-            <Skeleton width="55%" height={28} />
-            <Skeleton height={160} />
-            <Skeleton width="80%" height={24} />
+            <Column
+              accessible
+              aria-busy
+              role="progressbar"
+              aria-label={t('common.loading')}
+              gap="sm">
+              <Skeleton width="30%" />
+              <Skeleton width="55%" height={28} />
+              <Skeleton height={160} />
+              <Skeleton width="80%" height={24} />
+            </Column>
           </Card>
         }>
         {summary => <CollectionChartCard summary={summary} />}
