@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {DAY_MS} from '../server/test/support/loopbackServer';
 import {getFigure, openVisit} from './support/collection';
 import {expect, test} from './support/fixtures';
 import {
@@ -9,6 +10,16 @@ import {
 } from './support/review';
 
 const OWNER_PHONE = '+919000000099';
+const HOUR_MS = 60 * 60 * 1000;
+
+async function loadThenGoOffline(business, openApp) {
+  await business.openDay();
+  await business.addEntry();
+  const app = await openApp(business.head.staff.phone);
+  await expect(getFigure(app, 'Cash')).toContainText('₹500.00');
+  await app.setOffline(true);
+  return app;
+}
 
 test('a collection appears on the open Dashboard by itself', async ({
   business,
@@ -60,6 +71,37 @@ test('a failed poll keeps the figures and gives their age', async ({
     app.getText('Could not refresh. Last updated just now.'),
   ).toBeVisible();
   await expect(app.getText('0 of 1 visited')).toBeVisible();
+});
+
+test('an offline launch shows the last figures with their time', async ({
+  business,
+  openApp,
+}) => {
+  const app = await loadThenGoOffline(business, openApp);
+  await app.page.clock.setSystemTime(Date.now() + 2.5 * HOUR_MS);
+
+  await app.page.reload();
+
+  await expect(getFigure(app, 'Cash')).toContainText('₹500.00');
+  await expect(app.getText(/^As of 8 Jan, 9:3\d\sam$/)).toBeVisible();
+  await expect(
+    app.getText('Could not refresh. Last updated 2 h ago.'),
+  ).toBeVisible();
+});
+
+test('the figures leave an offline Dashboard when their day ends', async ({
+  business,
+  openApp,
+}) => {
+  const app = await loadThenGoOffline(business, openApp);
+  await app.page.clock.install();
+  await app.page.reload();
+  await expect(getFigure(app, 'Cash')).toBeVisible();
+
+  await app.page.clock.fastForward(DAY_MS);
+
+  await expect(getFigure(app, 'Cash')).toBeHidden();
+  await expect(app.getText('Sat, 9 Jan')).toBeVisible();
 });
 
 test("an agent's pin on the map opens their day", async ({

@@ -28,6 +28,15 @@ test.describe('the demo business', () => {
     ).toBeHidden();
     await captureScreen(app, 'flagged-checked');
   });
+
+  test('an offline launch', async ({openApp}) => {
+    const app = await openApp('+919000000001');
+    await expect(app.getText(app.t('dashboard.agents'))).toBeVisible();
+    await app.setOffline(true);
+    await app.page.reload();
+    await expect(app.page.getByRole('status')).toBeVisible();
+    await captureScreen(app, 'dashboard-stored');
+  });
 });
 
 test('a new business', async ({server, openApp}) => {

@@ -1,25 +1,28 @@
-import {formatPaise} from '@dinavaravu/domain';
-import type {FC} from 'react';
+import {buildDaySessionId, formatPaise} from '@dinavaravu/domain';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/types';
+import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
-import {Badge, Card, ProgressBar, Row, Text} from '../../ui';
+import {Badge, Card, Column, Divider, ProgressBar, Row, Text} from '../../ui';
 import {AgentAmountRow} from '../review/AgentAmountRow';
 import {describeDayStatus} from '../review/describeDayStatus';
 
 type Props = {
   agent: Schemas['AgentProgress'];
+  date: string;
   nowMs: number;
-  onPress: () => void;
 };
 
-export const AgentCard: FC<Props> = ({agent, nowMs, onPress}) => {
+export const AgentCard = memo<Props>(({agent, date, nowMs}) => {
   const {t} = useTranslation();
+  const {navigate} = useAppNavigation();
   const {formatRelativeTime} = useDateFormat();
   const {visitedCount, customerCount, skippedCount, noLocationCount} = agent;
+  const daySessionId = buildDaySessionId(agent.agentId, date);
   return (
-    <Card onPress={onPress}>
+    <Card onPress={() => navigate('DayDetail', {daySessionId})}>
       <AgentAmountRow
         name={agent.name}
         subtitle={
@@ -36,21 +39,26 @@ export const AgentCard: FC<Props> = ({agent, nowMs, onPress}) => {
             : t('review.collected')
         }
       />
-      <ProgressBar
-        value={visitedCount}
-        total={customerCount}
-        label={t('dashboard.visits')}
-      />
-      <Row isWrapping gap="md" justify="space-between" style={styles.captions}>
-        <Text variant="caption" weight="medium">
+      <Text variant="caption" tone="secondary">
+        {t('dashboard.byMethod', {
+          cash: formatPaise(agent.cashCollected),
+          upi: formatPaise(agent.upiCollected),
+        })}
+      </Text>
+      <Divider />
+      <Row gap="md">
+        <Text variant="caption" weight="medium" style={styles.visits}>
           {t('dashboard.visitsDone', {visitedCount, customerCount})}
         </Text>
-        <Text variant="caption" tone="secondary">
-          {t('dashboard.byMethod', {
-            cash: formatPaise(agent.cashCollected),
-            upi: formatPaise(agent.upiCollected),
-          })}
-        </Text>
+        <Column isFlexible>
+          <ProgressBar
+            // A recycled card must not animate from another agent's progress.
+            key={agent.agentId}
+            value={visitedCount}
+            total={customerCount}
+            label={t('dashboard.visits')}
+          />
+        </Column>
       </Row>
       <Row isWrapping gap="xs">
         <Badge {...describeDayStatus(t, agent.dayStatus)} />
@@ -66,6 +74,7 @@ export const AgentCard: FC<Props> = ({agent, nowMs, onPress}) => {
       </Row>
     </Card>
   );
-};
+});
 
-const styles = StyleSheet.create({captions: {rowGap: 0}});
+// The minimum width aligns the bars of all cards.
+const styles = StyleSheet.create({visits: {minWidth: '45%', maxWidth: '70%'}});

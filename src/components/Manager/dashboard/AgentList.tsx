@@ -1,60 +1,65 @@
-import {buildDaySessionId} from '@dinavaravu/domain';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import MapIcon from 'lucide-react-native/icons/map';
-import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
+import type {ListRenderItem} from '@shopify/flash-list';
+import type {FC, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../../api/types';
-import {useAppNavigation} from '../../../hooks/useAppNavigation';
-import {Button, Column, EmptyState, SectionHeader} from '../../ui';
+import {spacing} from '../../../theme';
+import {ScreenList} from '../../ui';
 import {AgentCard} from './AgentCard';
 
-type Props = {dashboard: Schemas['Dashboard']};
+type Props = {
+  /** Without it the list has no rows, and `children` fill the screen. */
+  dashboard: Schemas['Dashboard'] | undefined;
+  /** Spans the full width and scrolls with the list. */
+  header: ReactNode;
+  /** Shown between `header` and the first agent. */
+  children: ReactNode;
+  isRefreshing: boolean;
+  onRefresh: () => void;
+};
 
-export const AgentList = memo<Props>(({dashboard}) => {
-  const {agents, date, serverTime} = dashboard;
-  const {t} = useTranslation();
-  const {navigate} = useAppNavigation();
-  if (agents.length === 0) {
-    return (
-      <EmptyState
-        isCompact
-        icon={CalendarCheck}
-        title={t('dashboard.emptyTitle')}
-        message={t('dashboard.emptyMessage')}>
-        <Button
-          label={t('dashboard.steps.assignment.action')}
-          onPress={() => navigate('ManagerTabs', {screen: 'Assign'})}
+/** The Dashboard's scrolling body, which renders only the agents near the viewport. */
+export const AgentList: FC<Props> = ({
+  dashboard,
+  header,
+  children,
+  ...refreshProps
+}) => {
+  const agents = dashboard?.agents ?? [];
+  const renderAgent: ListRenderItem<Schemas['AgentProgress']> = ({item}) =>
+    dashboard ? (
+      <View style={styles.row}>
+        <AgentCard
+          agent={item}
+          date={dashboard.date}
+          nowMs={Date.parse(dashboard.serverTime)}
         />
-      </EmptyState>
-    );
-  }
+      </View>
+    ) : null;
+
   return (
-    <Column>
-      <SectionHeader
-        title={t('dashboard.agents')}
-        trailing={
-          <Button
-            variant="link"
-            icon={MapIcon}
-            label={t('dashboard.map.open')}
-            onPress={() => navigate('AgentMap')}
-          />
-        }
-      />
-      <Column gap="md">
-        {agents.map(agent => (
-          <AgentCard
-            key={agent.agentId}
-            agent={agent}
-            nowMs={Date.parse(serverTime)}
-            onPress={() =>
-              navigate('DayDetail', {
-                daySessionId: buildDaySessionId(agent.agentId, date),
-              })
-            }
-          />
-        ))}
-      </Column>
-    </Column>
+    <ScreenList
+      {...refreshProps}
+      variant="plain"
+      data={agents}
+      keyExtractor={agent => agent.agentId}
+      renderItem={renderAgent}
+      contentContainerStyle={styles.filling}
+      ListHeaderComponentStyle={!dashboard && styles.filling}
+      ListHeaderComponent={
+        <>
+          {header}
+          <View style={[styles.body, agents.length > 0 && styles.aboveRows]}>
+            {children}
+          </View>
+        </>
+      }
+    />
   );
+};
+
+const styles = StyleSheet.create({
+  filling: {flexGrow: 1},
+  body: {flexGrow: 1, gap: spacing.md, padding: spacing.gutter},
+  aboveRows: {paddingBottom: 0},
+  row: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.md},
 });

@@ -1,4 +1,8 @@
-import {formatCount, formatPaise} from '@dinavaravu/domain';
+import {
+  calculateCollectedPercent,
+  formatCount,
+  formatPaise,
+} from '@dinavaravu/domain';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
@@ -15,8 +19,9 @@ export const CollectionHero: FC<{dashboard: Schemas['Dashboard']}> = ({
     visitedCount,
     customerCount,
   } = dashboard;
-  const collected = cashCollected + upiCollected;
-  const hasTarget = targetAmount > 0;
+  const collectedAmount = cashCollected + upiCollected;
+  const percent = calculateCollectedPercent({collectedAmount, targetAmount});
+  const hasTarget = percent !== null;
   return (
     <HeroCard>
       <Figure
@@ -26,18 +31,11 @@ export const CollectionHero: FC<{dashboard: Schemas['Dashboard']}> = ({
             ? t('dashboard.collectedOfDue', {amount: formatPaise(targetAmount)})
             : t('dashboard.collectedToday')
         }
-        value={formatPaise(collected)}
-        trailing={
-          hasTarget && (
-            <Badge
-              tone="plain"
-              label={`${Math.floor((collected * 100) / targetAmount)}%`}
-            />
-          )
-        }
+        value={formatPaise(collectedAmount)}
+        trailing={hasTarget && <Badge tone="plain" label={`${percent}%`} />}
       />
       <ProgressBar
-        value={collected}
+        value={collectedAmount}
         total={targetAmount}
         label={t('dashboard.collectedToday')}
       />
