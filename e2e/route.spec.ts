@@ -59,10 +59,28 @@ test('a map pin shows the card that opens its visit', async ({
   const app = await openRoute(business, openApp);
 
   await app.pressButton('Show map');
-  await app.pressButton('Kannan, Pending');
+  await app.pressButton('Kannan · Pending');
   await getStopRow(app, 'Kannan').click();
 
   await expect(app.getByRole('heading', 'Kannan')).toBeVisible();
+});
+
+test('customers at identical coordinates are reached through their cluster', async ({
+  business,
+  openApp,
+}) => {
+  for (const name of ['Kannan', 'Selvi']) {
+    const customer = await business.addCustomer({name, lat: 9.92, lng: 78.12});
+    await business.addLoan({customerId: customer.id});
+  }
+  const app = await openRoute(business, openApp);
+
+  await app.pressButton('Show map');
+  await app.pressButton('2 people here');
+  await app.chooseOption('Selvi · Pending');
+  await getStopRow(app, 'Selvi').click();
+
+  await expect(app.getByRole('heading', 'Selvi')).toBeVisible();
 });
 
 test('the route keeps its scroll position across a visit', async ({

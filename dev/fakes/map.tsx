@@ -1,19 +1,31 @@
-import {useState, type FC, type MouseEvent} from 'react';
-import {Pressable, StyleSheet, Text, View} from 'react-native';
-import type {MapService, MapViewProps} from '../../src/services/map';
-import {colors, getFontFamily} from '../../src/theme';
+import {
+  useImperativeHandle,
+  useState,
+  type FC,
+  type MouseEvent,
+  type SVGProps,
+} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import type {MapSize} from '../../src/features/map/mapRegion';
+import type {MapRegion, MapService, MapViewProps} from '../../src/services/map';
+import {MapPinShape} from '../../src/services/MapPinShape';
 import type {FakeDevice} from './fakeDevice';
-import {createProjection, type Size} from './mapProjection';
+import {createProjection, type Point, scaleRegion} from './mapProjection';
 
-const PIN_SIZE = 30;
+const WHEEL_DELTA_PER_ZOOM_LEVEL = 200;
 
-const Streets: FC<{onClick: (event: MouseEvent) => void}> = ({onClick}) => (
+function getEventPoint(event: MouseEvent): Point {
+  const {left, top} = event.currentTarget.getBoundingClientRect();
+  return {x: event.clientX - left, y: event.clientY - top};
+}
+
+const Streets: FC<SVGProps<SVGSVGElement>> = svgProps => (
   <svg
     width="100%"
     height="100%"
     viewBox="0 0 400 800"
     preserveAspectRatio="xMidYMid slice"
-    onClick={onClick}>
+    {...svgProps}>
     <rect width="400" height="800" fill="#EDEBE6" />
     <g fill="none" stroke="#FFFFFF" transform="rotate(-12 200 400)">
       {Array.from({length: 22}, (_, index) => {
@@ -45,65 +57,65 @@ const Streets: FC<{onClick: (event: MouseEvent) => void}> = ({onClick}) => (
 );
 
 const FakeMapView: FC<MapViewProps> = ({
+  ref,
   markers,
-  initialPositions = markers,
-  initialCenter,
+  initialRegion,
+  onRegionChange,
   onMarkerPress,
   onMapPress,
 }) => {
-  const [size, setSize] = useState<Size | null>(null);
-  const [fittedPositions] = useState(
-    markers.length === 0 && initialCenter ? [initialCenter] : initialPositions,
-  );
-  const projection = size && createProjection(fittedPositions, size);
+  const [size, setSize] = useState<MapSize | null>(null);
+  const [region, setRegion] = useState(initialRegion);
+  const projection = size && createProjection(region, size);
 
-  const reportMapPress = (event: MouseEvent) => {
-    const {left, top} = event.currentTarget.getBoundingClientRect();
-    if (projection) {
-      onMapPress?.(
-        projection.toCoordinates({
-          x: event.clientX - left,
-          y: event.clientY - top,
-        }),
-      );
-    }
+  const showRegion = (nextRegion: MapRegion) => {
+    setRegion(nextRegion);
+    onRegionChange?.(nextRegion);
   };
+  useImperativeHandle(ref, () => ({animateToRegion: showRegion}));
 
   return (
     <View
       testID="map"
       style={[StyleSheet.absoluteFill, styles.map]}
       onLayout={event => setSize(event.nativeEvent.layout)}>
-      <Streets onClick={reportMapPress} />
-      {projection &&
-        markers.map(marker => {
-          const {x, y} = projection.toPoint(marker);
-          const pinStyle = {
-            left: x - PIN_SIZE / 2,
-            top: y - PIN_SIZE / 2,
-            backgroundColor: marker.backgroundColor,
-            zIndex: marker.isRaised ? 1 : 0,
-          };
-          const labelStyle = {
-            color: marker.labelColor,
-            fontFamily: getFontFamily(marker.label, 'semiBold'),
-          };
-          return (
-            <Pressable
-              key={marker.id}
-              role="button"
-              aria-label={marker.title}
-              onPress={() => onMarkerPress?.(marker.id)}
-              style={[styles.pin, pinStyle]}>
-              <Text style={[styles.label, labelStyle]}>{marker.label}</Text>
-            </Pressable>
-          );
-        })}
+      {projection && (
+        <>
+          <Streets
+            onClick={event =>
+              onMapPress?.(projection.toCoordinates(getEventPoint(event)))
+            }
+            onWheel={event =>
+              showRegion(
+                scaleRegion(
+                  region,
+                  projection.toCoordinates(getEventPoint(event)),
+                  2 ** (event.deltaY / WHEEL_DELTA_PER_ZOOM_LEVEL),
+                ),
+              )
+            }
+          />
+          {markers.map(marker => {
+            const {x, y} = projection.toPoint(marker);
+            const pinStyle = {left: x, top: y, zIndex: marker.isRaised ? 1 : 0};
+            return (
+              <Pressable
+                key={marker.id}
+                role="button"
+                aria-label={marker.title}
+                onPress={() => onMarkerPress?.(marker.id)}
+                style={[styles.pin, pinStyle]}>
+                <MapPinShape {...marker} />
+              </Pressable>
+            );
+          })}
+        </>
+      )}
     </View>
   );
 };
 
-/** Draws the pins at their coordinates, over streets that are only decoration. */
+/** Draws the pins at their coordinates, over streets that are only decoration. The mouse wheel zooms. */
 export function createFakeMap(device: FakeDevice): MapService {
   const MapView: FC<MapViewProps> = props => {
     if (device.hasMapError) {
@@ -118,14 +130,6 @@ const styles = StyleSheet.create({
   map: {overflow: 'hidden'},
   pin: {
     position: 'absolute',
-    width: PIN_SIZE,
-    height: PIN_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderColor: colors.surface,
-    borderRadius: PIN_SIZE / 2,
-    borderWidth: 2,
-    boxShadow: '0 1px 4px rgba(0, 0, 0, 0.35)',
+    transform: [{translateX: '-50%'}, {translateY: '-100%'}],
   },
-  label: {fontSize: 12},
 });

@@ -1,47 +1,39 @@
 import type {Coordinates} from '@dinavaravu/domain';
+import {getDegreesPerDp, type MapSize} from '../../src/features/map/mapRegion';
+import type {MapRegion} from '../../src/services/map';
 
-export type Size = {width: number; height: number};
-type Point = {x: number; y: number};
+export type Point = {x: number; y: number};
 
 type Projection = {
   toPoint(coordinates: Coordinates): Point;
   toCoordinates(point: Point): Coordinates;
 };
 
-const TAMIL_NADU_CORNERS = [
-  {lat: 8.1, lng: 76.2},
-  {lat: 13.5, lng: 80.3},
-];
-const STREET_SPAN_DEGREES = 0.004;
-const EDGE_PADDING = 40;
-
-/** Returns an equirectangular projection that fits `positions` into `size`. */
-export function createProjection(
-  positions: Coordinates[],
-  {width, height}: Size,
-): Projection {
-  const fittedPositions = positions.length > 0 ? positions : TAMIL_NADU_CORNERS;
-  const measureAxis = (axis: keyof Coordinates, length: number) => {
-    const values = fittedPositions.map(position => position[axis]);
-    const [min, max] = [Math.min(...values), Math.max(...values)];
-    return {
-      center: (min + max) / 2,
-      scale:
-        Math.max(length - 2 * EDGE_PADDING, 1) /
-        Math.max(max - min, STREET_SPAN_DEGREES),
-    };
-  };
-  const latitude = measureAxis('lat', height);
-  const longitude = measureAxis('lng', width);
-  const scale = Math.min(latitude.scale, longitude.scale);
+/** Returns an equirectangular projection that fits `region` into `size`. */
+export function createProjection(region: MapRegion, size: MapSize): Projection {
+  const degreesPerDp = getDegreesPerDp(region, size);
   return {
     toPoint: ({lat, lng}) => ({
-      x: width / 2 + (lng - longitude.center) * scale,
-      y: height / 2 - (lat - latitude.center) * scale,
+      x: size.width / 2 + (lng - region.longitude) / degreesPerDp,
+      y: size.height / 2 - (lat - region.latitude) / degreesPerDp,
     }),
     toCoordinates: ({x, y}) => ({
-      lat: latitude.center - (y - height / 2) / scale,
-      lng: longitude.center + (x - width / 2) / scale,
+      lat: region.latitude - (y - size.height / 2) * degreesPerDp,
+      lng: region.longitude + (x - size.width / 2) * degreesPerDp,
     }),
+  };
+}
+
+/** Multiplies the spans of `region` by `factor`, keeping `anchor` at the same point on screen. */
+export function scaleRegion(
+  region: MapRegion,
+  anchor: Coordinates,
+  factor: number,
+): MapRegion {
+  return {
+    latitude: anchor.lat + (region.latitude - anchor.lat) * factor,
+    longitude: anchor.lng + (region.longitude - anchor.lng) * factor,
+    latitudeDelta: region.latitudeDelta * factor,
+    longitudeDelta: region.longitudeDelta * factor,
   };
 }

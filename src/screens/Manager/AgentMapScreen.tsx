@@ -1,26 +1,26 @@
 import {buildDaySessionId} from '@dinavaravu/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type {FC} from 'react';
+import {type FC, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Schemas} from '../../api/types';
+import {ClusteredMap} from '../../components/common/ClusteredMap';
 import {QueryContent} from '../../components/common/QueryContent';
 import {
   Avatar,
+  Column,
   EmptyState,
-  ListCard,
   ListRow,
   Screen,
+  ScreenList,
   StackHeader,
 } from '../../components/ui';
 import {useDashboard} from '../../features/dashboard/useDashboard';
 import {selectBusinessDate} from '../../features/sync/selectors';
 import {useDateFormat} from '../../hooks/useDateFormat';
-import {useServices} from '../../hooks/useServices';
 import type {AppScreenProps} from '../../navigation/types';
 import type {MapMarker} from '../../services/map';
 import {useAppSelector} from '../../store/hooks';
-import {colors, spacing} from '../../theme';
+import {colors} from '../../theme';
 import {getInitials} from '../../utils/getInitials';
 
 function listMarkers(agents: Schemas['AgentProgress'][]): MapMarker[] {
@@ -44,15 +44,30 @@ export const AgentMapScreen: FC<AppScreenProps<'AgentMap'>> = ({
 }) => {
   const {t} = useTranslation();
   const {formatTime} = useDateFormat();
-  const {MapView} = useServices().map;
   const query = useDashboard();
   const today = useAppSelector(selectBusinessDate);
-  const markers = listMarkers(query.data?.agents ?? []);
+  const agents = query.data?.agents;
+  const markers = useMemo(() => listMarkers(agents ?? []), [agents]);
 
   const openDay = (agentId: string): void =>
     navigation.navigate('DayDetail', {
       daySessionId: buildDaySessionId(agentId, query.data?.date ?? today),
     });
+
+  const queryState = (
+    <QueryContent query={query}>
+      {() =>
+        markers.length === 0 && (
+          <EmptyState
+            isCompact
+            icon={MapPinOff}
+            title={t('dashboard.map.emptyTitle')}
+            message={t('dashboard.map.emptyMessage')}
+          />
+        )
+      }
+    </QueryContent>
+  );
 
   return (
     <Screen
@@ -64,46 +79,30 @@ export const AgentMapScreen: FC<AppScreenProps<'AgentMap'>> = ({
         />
       }>
       {markers.length > 0 && (
-        <View style={styles.half}>
-          <MapView markers={markers} onMarkerPress={openDay} />
-        </View>
+        <ClusteredMap markers={markers} onMarkerPress={openDay} />
       )}
-      <ScrollView style={styles.half} contentContainerStyle={styles.content}>
-        <QueryContent query={query}>
-          {({agents}) => (
-            <>
-              {markers.length === 0 && (
-                <EmptyState
-                  isCompact
-                  icon={MapPinOff}
-                  title={t('dashboard.map.emptyTitle')}
-                  message={t('dashboard.map.emptyMessage')}
-                />
-              )}
-              <ListCard>
-                {agents.map(({agentId, name, lastPosition}) => (
-                  <ListRow
-                    key={agentId}
-                    leading={<Avatar name={name} />}
-                    title={name}
-                    subtitle={
-                      lastPosition
-                        ? `${lastPosition.customerName} · ${formatTime(lastPosition.recordedAt)}`
-                        : t('dashboard.map.noPosition')
-                    }
-                    onPress={() => openDay(agentId)}
-                  />
-                ))}
-              </ListCard>
-            </>
+      <Column isFlexible>
+        <ScreenList
+          variant="grouped"
+          data={agents ?? []}
+          keyExtractor={agent => agent.agentId}
+          renderItem={({item: {agentId, name, lastPosition}}) => (
+            <ListRow
+              leading={<Avatar name={name} />}
+              title={name}
+              subtitle={
+                lastPosition
+                  ? `${lastPosition.customerName} · ${formatTime(lastPosition.recordedAt)}`
+                  : t('dashboard.map.noPosition')
+              }
+              onPress={() => openDay(agentId)}
+            />
           )}
-        </QueryContent>
-      </ScrollView>
+          ListHeaderComponent={
+            markers.length === 0 || query.isError ? queryState : null
+          }
+        />
+      </Column>
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  half: {flex: 1},
-  content: {gap: spacing.md, padding: spacing.gutter},
-});

@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {createRef} from 'react';
 import {GoogleMapView} from './GoogleMapView';
 
 jest.mock('react-native-maps', () => ({
@@ -18,6 +19,7 @@ const marker = {
   labelColor: 'black',
 };
 const coordinate = {latitude: 10, longitude: 78};
+const region = {...coordinate, latitudeDelta: 1, longitudeDelta: 1};
 
 const isPinTrackingChanges = () =>
   screen.getByLabelText('Mani').props.tracksViewChanges;
@@ -59,4 +61,21 @@ test('does not report a marker press as a map press', () => {
     nativeEvent: {coordinate, action: 'marker-press'},
   });
   expect(onMapPress).not.toHaveBeenCalled();
+});
+
+test('reports the region when the map stops moving', () => {
+  const onRegionChange = jest.fn();
+  render(<GoogleMapView markers={[]} onRegionChange={onRegionChange} />);
+  fireEvent(screen.root, 'regionChangeComplete', region, {isGesture: true});
+  expect(onRegionChange).toHaveBeenCalledWith(region);
+});
+
+test('passes animateToRegion to the native map', () => {
+  const nativeMap = {animateToRegion: jest.fn()};
+  const ref = createRef();
+  render(<GoogleMapView ref={ref} markers={[]} />, {
+    createNodeMock: () => nativeMap,
+  });
+  ref.current.animateToRegion(region);
+  expect(nativeMap.animateToRegion).toHaveBeenCalledWith(region);
 });

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useImperativeHandle, useRef, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import MapView, {
   PROVIDER_GOOGLE,
@@ -7,22 +7,23 @@ import MapView, {
 } from 'react-native-maps';
 import type {MapMarker, MapViewProps} from '../map';
 import {MapPin} from './MapPin';
-import {getInitialRegion} from './mapRegion';
 
 /** A pin is rasterized once, so a change of appearance must remount it. */
 const getPinKey = (marker: MapMarker): string =>
   [marker.id, marker.label, marker.backgroundColor, marker.labelColor].join();
 
 export const GoogleMapView = ({
+  ref,
   markers,
-  initialPositions = markers,
-  initialCenter,
+  initialRegion,
+  onRegionChange,
   onMarkerPress,
   onMapPress,
 }: MapViewProps): ReactElement => {
-  const [initialRegion] = useState(() =>
-    getInitialRegion(initialPositions, initialCenter),
-  );
+  const mapRef = useRef<MapView>(null);
+  useImperativeHandle(ref, () => ({
+    animateToRegion: region => mapRef.current?.animateToRegion(region),
+  }));
 
   const reportMapPress = ({latitude, longitude}: LatLng): void =>
     onMapPress?.({lat: latitude, lng: longitude});
@@ -36,6 +37,7 @@ export const GoogleMapView = ({
 
   return (
     <MapView
+      ref={mapRef}
       provider={PROVIDER_GOOGLE}
       style={styles.map}
       initialRegion={initialRegion}
@@ -45,6 +47,7 @@ export const GoogleMapView = ({
       rotateEnabled={false}
       showsIndoors={false}
       toolbarEnabled={false}
+      onRegionChangeComplete={region => onRegionChange?.(region)}
       onPress={handlePress}
       onPoiClick={event => reportMapPress(event.nativeEvent.coordinate)}
       onMarkerPress={event => onMarkerPress?.(event.nativeEvent.id)}>
