@@ -57,6 +57,8 @@ export const DayBody: FC<Props> = ({day, section, header}) => {
         key={section}
         {...refreshProps}
         header={header}
+        // On a short screen, the form and the keyboard need the header's height.
+        isHeaderScrollable={section === 'close'}
         footer={isOpen && footers[section]}
         isScrollable={section !== 'entries'}>
         {section === 'entries' ? (
