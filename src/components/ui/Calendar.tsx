@@ -102,5 +102,5 @@ export const Calendar: FC<Props> = ({
   );
 };
 
-// The grid extends into the gutter, so that seven 48 dp cells fit in 360 dp.
-const styles = StyleSheet.create({grid: {marginHorizontal: -spacing.sm}});
+// The grid extends into the gutter, so that a day is 50 dp wide on a 360 dp screen and 44 dp on a 320 dp one.
+const styles = StyleSheet.create({grid: {marginHorizontal: -spacing.md}});
