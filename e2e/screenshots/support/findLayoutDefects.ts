@@ -1,8 +1,9 @@
-/** Runs in the page. Lists untranslated keys, clipped text, horizontal overflow and unusable controls. */
-export function findLayoutDefects() {
+/** Runs in the page. Lists untranslated keys, clipped text, broken Tamil words, horizontal overflow and unusable controls. */
+export function findLayoutDefects({isTextEnlarged}) {
   const MIN_TARGET_SIZE = 47.5;
-  const MIN_CALENDAR_DAY_WIDTH = 42;
+  const MIN_CALENDAR_DAY_WIDTH = 44;
   const KEY_PATTERN = /^[a-z][a-zA-Z]+(\.\w+)+$|\{\{|\b(undefined|null|NaN)\b/;
+  const TAMIL_WORD_PATTERN = /\p{Script=Tamil}+/gu;
   const FILE_NAME_PATTERN = /\.(csv|xlsx?|pdf)$/;
   const CONTROL_SELECTOR = ['button', 'tab', 'radio', 'checkbox', 'switch']
     .map(role => `[role=${role}]`)
@@ -43,6 +44,18 @@ export function findLayoutDefects() {
     return left < -tolerance || right > window.innerWidth + tolerance;
   }
 
+  function listBrokenWords(textNode) {
+    const range = document.createRange();
+    return [...textNode.textContent.matchAll(TAMIL_WORD_PATTERN)]
+      .filter(match => {
+        range.setStart(textNode, match.index);
+        range.setEnd(textNode, match.index + match[0].length);
+        const lineTops = [...range.getClientRects()].map(({top}) => top);
+        return new Set(lineTops).size > 1;
+      })
+      .map(([word]) => word);
+  }
+
   const isLineClamped = element =>
     getComputedStyle(element).overflowY !== 'visible' &&
     element.scrollHeight > element.clientHeight + 4;
@@ -60,6 +73,12 @@ export function findLayoutDefects() {
     }
     if (isCutOff(node) || isLineClamped(node.parentElement)) {
       defects.push(`Clipped text: ${text}`);
+    }
+    // Rows make room for a word by the system's font scale, which the enlarging CSS cannot set.
+    if (!isTextEnlarged) {
+      defects.push(
+        ...listBrokenWords(node).map(word => `Broken word: ${word}`),
+      );
     }
   }
   for (const control of [...document.querySelectorAll(CONTROL_SELECTOR)].filter(

@@ -40,7 +40,10 @@ export async function captureScreen({page}, name) {
       `${name}.png`,
     );
     await page.screenshot({path: path.join(OUTPUT_DIRECTORY, imagePath)});
-    expect.soft(await page.evaluate(findLayoutDefects), imagePath).toEqual([]);
+    const defects = await page.evaluate(findLayoutDefects, {
+      isTextEnlarged: Boolean(css),
+    });
+    expect.soft(defects, imagePath).toEqual([]);
     await styleTag?.evaluate(element => element.remove());
   }
 }

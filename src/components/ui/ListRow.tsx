@@ -4,10 +4,13 @@ import type {FC, ReactNode} from 'react';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 import {sizes, spacing, type Tone} from '../../theme';
 import {Column} from './Column';
+import {estimateLongestWordWidth} from './estimateLongestWordWidth';
 import {IconTile} from './IconTile';
 import {useSurfaceColors} from './SurfaceContext';
 import {Text, type TextTone} from './Text';
 import {Touchable} from './Touchable';
+
+const MIN_TITLE_WIDTH = 112 * PixelRatio.getFontScale();
 
 type Props = {
   title: string;
@@ -43,12 +46,16 @@ export const ListRow: FC<Props> = ({
   accessibilityLabel,
 }) => {
   const surface = useSurfaceColors();
+  const flexBasis = Math.max(
+    MIN_TITLE_WIDTH,
+    estimateLongestWordWidth(title, 'label'),
+  );
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <Column isFlexible gap="xs">
         <View style={styles.body}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, {flexBasis}]}>
             <Text variant="label" tone={titleTone}>
               {title}
             </Text>
@@ -94,9 +101,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  titles: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 112 * PixelRatio.getFontScale(),
-  },
+  titles: {flexGrow: 1, flexShrink: 1},
 });

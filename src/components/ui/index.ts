@@ -19,6 +19,7 @@ export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorBoundary';
 export * from './ErrorState';
+export {estimateLongestWordWidth} from './estimateLongestWordWidth';
 export * from './Field';
 export * from './Figure';
 export * from './FigureRow';

@@ -14,6 +14,7 @@ import {
   AmountText,
   Card,
   Column,
+  estimateLongestWordWidth,
   IconTile,
   Row,
   Text,
@@ -27,6 +28,8 @@ const VISITED_STYLES = {
 };
 
 const TILE_GAP = 10;
+const NAME_INSET = spacing.md + sizes.tile + TILE_GAP;
+const MIN_NAME_WIDTH = 112;
 
 type Props = {
   stop: RouteStop;
@@ -49,11 +52,17 @@ export const StopRow = memo<Props>(
       onCollect !== undefined && isQuickCollectable(stop);
     const isCollected = stop.status === 'collected';
     const badgeProps = {stop, isNext, syncState};
+    // The amount or its button moves under the name rather than break one of its words.
+    const wordWidth = estimateLongestWordWidth(name, 'heading');
+    const nameStyle = {flexBasis: Math.max(wordWidth, MIN_NAME_WIDTH)};
+    const contentStyle = {flexBasis: NAME_INSET + wordWidth + spacing.md};
 
     return (
       <Card isHighlighted={isNext} style={styles.card}>
-        <Row align="flex-start" gap="xs">
-          <Touchable onPress={() => onOpen(id)} style={styles.content}>
+        <Row isWrapping justify="flex-end" gap="xs" style={styles.wrappingRow}>
+          <Touchable
+            onPress={() => onOpen(id)}
+            style={[styles.content, contentStyle]}>
             {stop.status === 'pending' ? (
               <IconTile
                 text={String(routeNumber ?? '')}
@@ -63,8 +72,12 @@ export const StopRow = memo<Props>(
               <IconTile {...VISITED_STYLES[stop.status]} />
             )}
             <Column isFlexible>
-              <Row isWrapping align="flex-start" style={styles.textRow}>
-                <Text variant="heading" style={styles.name}>
+              <Row
+                isWrapping
+                align="flex-start"
+                justify="flex-end"
+                style={styles.wrappingRow}>
+                <Text variant="heading" style={[styles.name, nameStyle]}>
                   {name}
                 </Text>
                 {!hasCollectButton && (
@@ -75,7 +88,10 @@ export const StopRow = memo<Props>(
                   />
                 )}
               </Row>
-              <Row isWrapping justify="space-between" style={styles.textRow}>
+              <Row
+                isWrapping
+                justify="space-between"
+                style={styles.wrappingRow}>
                 <Text
                   variant="caption"
                   tone="secondary"
@@ -124,25 +140,27 @@ export const StopRow = memo<Props>(
 const styles = StyleSheet.create({
   card: {gap: 0, padding: 0},
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: TILE_GAP,
     padding: spacing.md,
   },
   fullWidth: {width: '100%'},
-  textRow: {rowGap: 0},
-  name: {flexGrow: 1, flexShrink: 1, flexBasis: 112},
+  wrappingRow: {rowGap: 0},
+  name: {flexGrow: 1, flexShrink: 1},
   badges: {marginTop: spacing.xs},
   badgesUnderButton: {
     marginTop: -spacing.sm,
-    paddingLeft: spacing.md + sizes.tile + TILE_GAP,
+    paddingLeft: NAME_INSET,
     paddingRight: spacing.md,
     paddingBottom: spacing.md,
   },
   collectButton: {
     justifyContent: 'center',
-    margin: spacing.md,
+    marginRight: spacing.md,
+    marginBottom: spacing.md,
     marginLeft: -spacing.xs,
     paddingHorizontal: spacing.md,
     backgroundColor: colors.action,
