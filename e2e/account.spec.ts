@@ -53,6 +53,27 @@ test('a deactivated agent is signed out after their outbox is sent', async ({
   expect(await listEntries(business)).toMatchObject([{amount: 50_000}]);
 });
 
+test('a deactivated agent who signed out sends their records by signing in', async ({
+  business,
+  openApp,
+}) => {
+  const app = await collectOffline(business, openApp);
+  await signOut(app);
+  await deactivateStaff(business, business.agent);
+  await app.setOffline(false);
+  await app.page.route('**/entries', route => route.abort());
+
+  await app.submitCode(business.agent.staff.phone);
+  await expect(
+    app.getText(app.t('auth.outboxFlush.interrupted')),
+  ).toBeVisible();
+  await app.page.unroute('**/entries');
+  await app.pressButton('Retry');
+
+  await expect(app.getText(app.t('auth.deactivatedHint'))).toBeVisible();
+  await waitForEntries(business, [{amount: 50_000}]);
+});
+
 test('two agents use one phone and share no route, photo or outbox', async ({
   server,
   business,

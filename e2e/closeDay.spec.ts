@@ -3,8 +3,8 @@ import {
   chooseDaySection,
   getRow,
   openDaySection,
-  refuseRequests,
   submitClose,
+  submitRefusedClose,
 } from './support/day';
 import {expect, test} from './support/fixtures';
 
@@ -135,12 +135,8 @@ test('a close that the server refuses says so and offers Submit again', async ({
   openApp,
 }) => {
   const app = await openApp(business.agent.staff.phone);
-  await refuseRequests(app, '**/submissions/*');
-  await openDaySection(app, 'close');
-  await app.fillField(app.t('day.countedCash'), '1000');
-  await app.pressButton(app.t('day.submitForReview'));
-  await app.pressButton(app.t('day.submit'));
 
-  await expect(app.getText(app.t('day.submissionFailed')).last()).toBeVisible();
+  await submitRefusedClose(app);
+
   await expect(app.getButton(app.t('day.submitForReview'))).toBeEnabled();
 });

@@ -1,4 +1,12 @@
-import {collectOffline, openSetting, pressRow} from '../support/settings';
+import {deactivateStaff} from '../../server/test/support/businessEvents';
+import {DAY_MS} from '../../server/test/support/loopbackServer';
+import {refuseRequests} from '../support/day';
+import {
+  collectOffline,
+  openSetting,
+  pressRow,
+  signOut,
+} from '../support/settings';
 import {captureScreen, expect, test} from './support/fixtures';
 
 test('an agent with an unsent record', async ({business, openApp}) => {
@@ -14,6 +22,33 @@ test('an agent with an unsent record', async ({business, openApp}) => {
   await app.setOffline(false);
   await app.pressButton(t('account.deleteAccount'));
   await captureScreen(app, 'delete-account-confirm');
+});
+
+test('an agent with a refused record', async ({business, openApp}) => {
+  const app = await collectOffline(business, openApp);
+  await refuseRequests(app, /\/entries/);
+  await app.setOffline(false);
+  await openSetting(app, app.t('account.deleteAccount'));
+  await expect(app.getText(app.t('account.failedMessage'))).toBeVisible();
+  await captureScreen(app, 'delete-account-refused');
+});
+
+test('a sign-in long after a deactivation', async ({
+  server,
+  business,
+  openApp,
+}) => {
+  const app = await collectOffline(business, openApp);
+  await signOut(app);
+  await deactivateStaff(business, business.agent);
+  server.advanceTime(31 * DAY_MS);
+  await app.setOffline(false);
+  await app.submitCode(business.agent.staff.phone);
+  await expect(app.getText(app.t('auth.outboxFlush.expired'))).toBeVisible();
+  await captureScreen(app, 'deactivated-unsent');
+  await app.pressButton(app.t('common.continue'));
+  await expect(app.getText(app.t('auth.deactivatedHint'))).toBeVisible();
+  await captureScreen(app, 'deactivated');
 });
 
 test('an owner deletes the business', async ({business, openApp}) => {

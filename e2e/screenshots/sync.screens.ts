@@ -5,6 +5,7 @@ import {
   openDaySection,
   openSyncScreen,
   refuseRequests,
+  submitRefusedClose,
 } from '../support/day';
 import {captureScreen, expect, test} from './support/fixtures';
 
@@ -31,6 +32,17 @@ test('an agent’s records', async ({business, openApp}) => {
   await app.setOffline(false);
   await expect(app.getButton(t('common.retry'))).toHaveCount(2);
   await captureScreen(app, 'failed');
+});
+
+test('a refused close', async ({business, openApp}) => {
+  await business.openDay();
+  const app = await openApp(business.agent.staff.phone);
+  await submitRefusedClose(app);
+  await captureScreen(app, 'close-refused');
+  await app.openTab(app.t('tabs.today'));
+  await captureScreen(app, 'close-refused-today');
+  await openSyncScreen(app);
+  await captureScreen(app, 'close-refused-item');
 });
 
 test('a refused command', async ({business, openApp}) => {

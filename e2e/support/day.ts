@@ -32,10 +32,10 @@ export async function addExpense(app, rupees, {hasPhoto = false} = {}) {
   await saveAmount(app, rupees);
 }
 
-export async function submitClose(app) {
+export async function submitClose(app, outcomeKey = 'day.awaitingReview') {
   await app.pressButton(app.t('day.submitForReview'));
   await app.pressButton(app.t('day.submit'));
-  await expect(app.getText(app.t('day.awaitingReview'))).toBeVisible();
+  await expect(app.getText(app.t(outcomeKey)).last()).toBeVisible();
 }
 
 export function openSyncScreen(app) {
@@ -52,4 +52,11 @@ export function refuseRequests(app, pattern, code = 'invalid_request') {
       json: {error: {code, message: 'Refused by the test.'}},
     }),
   );
+}
+
+export async function submitRefusedClose(app) {
+  await refuseRequests(app, '**/submissions/*');
+  await openDaySection(app, 'close');
+  await app.fillField(app.t('day.countedCash'), '1000');
+  await submitClose(app, 'day.submissionFailed');
 }

@@ -39,10 +39,10 @@ export function createPhoneNetwork(server, observer = {}) {
   const failingIds = new Set();
 
   async function sendToServer(request) {
-    // A submission lists the ids of failed records, but is not itself one of them.
-    const isSubmission = request.url.includes('/submissions/');
+    // A submission or a report names failed records, but is not itself one of them.
+    const isReference = /\/(submissions|failed-records)/.test(request.url);
     const content =
-      request.url + (isSubmission ? '' : await request.clone().text());
+      request.url + (isReference ? '' : await request.clone().text());
     if ([...failingIds].some(id => content.includes(id))) {
       return createErrorReply(500, 'internal_error');
     }

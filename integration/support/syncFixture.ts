@@ -36,6 +36,15 @@ export async function createSyncFixture() {
     getOutstanding: () =>
       phone.select(selectLoanAccountsById).get(office.loan.id).outstanding,
     getSyncState: id => phone.select(selectSyncState, id),
+    /** The amounts of the refused records in the owner's Activity log. */
+    async listRefusedAmounts() {
+      const {body} = await office.owner.get('/activity').expect(200);
+      return body.items
+        .filter(({kind}) => kind === 'record_refused')
+        .map(
+          ({details}) => details.find(({field}) => field === 'amount').after,
+        );
+    },
     listStoredIds: table =>
       server
         .selectRows(`select id from ${table} order by rowid`)

@@ -20,6 +20,7 @@ export async function createTestPhone(server, networkObserver) {
   const network = createPhoneNetwork(server, networkObserver);
   let clock = createFakeClock(server.getTimeMs());
   let appProcess = {};
+  let services;
   let auth;
 
   function createServices(owner) {
@@ -44,6 +45,7 @@ export async function createTestPhone(server, networkObserver) {
     disk,
     network,
     getClock: () => clock,
+    getServices: () => services,
     getAuthState: () => auth.getState(),
     getWorkspace: () => auth.getState().workspace,
     /** The screens open only after the first pull. */
@@ -60,7 +62,8 @@ export async function createTestPhone(server, networkObserver) {
       network.dropRequests();
       appProcess = {isAlive: true, remainingWriteCount: Infinity};
       clock = createFakeClock(clock.getTimeMs());
-      auth = createAuthController(createServices(appProcess));
+      services = createServices(appProcess);
+      auth = createAuthController(services);
       await auth.restoreSignIn();
       await phone.startSync();
     },
@@ -85,9 +88,14 @@ export async function createTestPhone(server, networkObserver) {
     /** Starts a sync and delivers its requests, without faults, until the app sends no more. */
     async completeSync() {
       await phone.startSync();
+      return phone.deliverRequests();
+    },
+    /** Delivers each request with `fault`, until the app sends no more. */
+    async deliverRequests(fault) {
+      await waitUntilIdle();
       const requests = [];
       while (network.listHeldPaths().length > 0) {
-        requests.push(await network.deliverRequest());
+        requests.push(await network.deliverRequest(fault));
         if (requests.length > MAX_REQUESTS_PER_SYNC) {
           throw new Error(
             `The sync did not end within ${MAX_REQUESTS_PER_SYNC} requests.`,

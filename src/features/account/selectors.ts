@@ -8,6 +8,17 @@ export function selectUnsentCount(state: RootState): number {
   return new Set(selectUnsentRows(state).map(row => row.item)).size;
 }
 
+/**
+ * Counts the items that a deletion waits for. The server may refuse a failed record for ever, so
+ * it is left out. A failed photo can be retried or discarded.
+ */
+export function selectBlockingCount(state: RootState): number {
+  const rows = selectUnsentRows(state).filter(
+    row => row.isPhoto || row.status === 'pending',
+  );
+  return new Set(rows.map(row => row.item)).size;
+}
+
 export function selectIsOnlyOwner(state: RootState): boolean {
   const {id, role} = selectCurrentStaff(state);
   return (

@@ -3,12 +3,14 @@ import {createApiClient} from '../../api/createApiClient';
 import {readResponse} from '../../api/readResponse';
 import type {Schemas} from '../../api/types';
 import {useServices} from '../../hooks/useServices';
+import {requestAccountDeletion} from '../account/deleteAccount';
 import {useAuth} from './useAuth';
 
 /** A verified phone number that has no business yet, or several. */
 export type UnboundAccount = {
   token: string;
   memberships: Schemas['Membership'][];
+  isDeactivated: boolean;
 };
 
 export type NewBusiness = {
@@ -21,14 +23,15 @@ export type NewBusiness = {
 type SignInSteps = {
   /** Resolves to the number of seconds before another code can be sent. */
   sendCode(phone: string): Promise<number>;
-  /** Resolves to null when the user has been signed in. */
-  verifyCode(phone: string, code: string): Promise<UnboundAccount | null>;
+  verifyCode(phone: string, code: string): Promise<Schemas['SignIn']>;
+  /** Revokes the tokens of deactivated memberships. Resolves to null when the user has been signed in. */
+  enterAccount(signIn: Schemas['SignIn']): Promise<UnboundAccount | null>;
   chooseMembership(
     token: string,
     membership: Schemas['Membership'],
   ): Promise<void>;
   createBusiness(token: string, business: NewBusiness): Promise<void>;
-  deleteUnboundAccount(token: string): Promise<unknown>;
+  deleteUnboundAccount(token: string): Promise<void>;
 };
 
 /** Online only. */
@@ -54,12 +57,31 @@ export const useSignIn = (): SignInSteps => {
       );
       return response.resendAfterSeconds;
     },
-    async verifyCode(phone, code) {
-      const {token, staff, agentCode, memberships} = await readResponse(
+    verifyCode: (phone, code) =>
+      readResponse(
         createApiClient(services).POST('/auth/verify', {body: {phone, code}}),
-      );
+      ),
+    async enterAccount({
+      token,
+      staff,
+      agentCode,
+      memberships,
+      deactivatedMemberships,
+    }) {
+      for (const membership of deactivatedMemberships) {
+        if (membership.token) {
+          // If this fails, the token expires by itself.
+          createApiClient(services, {token: membership.token})
+            .POST('/auth/sign-out')
+            .catch(() => undefined);
+        }
+      }
       if (!staff || !agentCode) {
-        return {token, memberships};
+        return {
+          token,
+          memberships,
+          isDeactivated: deactivatedMemberships.length > 0,
+        };
       }
       await completeSignIn(token, {staff, agentCode});
       return null;
@@ -74,7 +96,7 @@ export const useSignIn = (): SignInSteps => {
       );
     },
     deleteUnboundAccount: token =>
-      readResponse(createApiClient(services, {token}).DELETE('/account')),
+      requestAccountDeletion(createApiClient(services, {token})),
     async createBusiness(token, body) {
       const api = createApiClient(services, {token});
       await completeSignIn(

@@ -62,3 +62,7 @@ export const selectFailedPhotoItems = createSelector(
   [selectOutboxItems],
   items => items.filter(item => item.photo?.syncState === 'failed'),
 );
+
+/** Counts an item and its photo separately. */
+export const selectPendingCount = (state: RootState): number =>
+  selectPendingItems(state).length + selectPendingPhotoItems(state).length;

@@ -9,18 +9,20 @@ import {
   type StoreServices,
   type ThunkContext,
 } from '../../store/createStore';
+import {isRolledBack} from '../../store/outboxItem';
 import {setItems} from '../../store/outboxSlice';
 import {createJournal} from '../../store/persistence/journal';
 import {openStaffStorage} from '../../store/persistence/staffStorage';
 import {updateSyncStatus} from '../../store/syncSlice';
-import {selectPendingItems, selectPendingPhotoItems} from '../outbox/selectors';
+import {selectFailedItems, selectPendingCount} from '../outbox/selectors';
 import {createRetryLoop, type RetryLoop} from '../sync/createRetryLoop';
 import {recoverOutbox} from '../sync/journalMaintenance';
 import {runSync} from '../sync/runSync';
 import {refreshClockStatus} from '../sync/time';
 import {uploadPhotos} from '../sync/uploadPhotos';
 
-export type AccessEndCause = 'invalid_token' | 'deactivated';
+export type AccessEndCause =
+  'invalid_token' | 'deactivated' | 'deactivated_unsent';
 
 /** Everything that belongs to one signed-in staff member. Two people on one phone share none of it. */
 export type Workspace = ThunkContext & {
@@ -54,9 +56,12 @@ function getAccessEndCause(state: RootState): AccessEndCause | null {
   if (state.sync.runError === 'invalid_token') {
     return 'invalid_token';
   }
-  const pendingCount =
-    selectPendingItems(state).length + selectPendingPhotoItems(state).length;
-  return state.sync.isDeactivated && pendingCount === 0 ? 'deactivated' : null;
+  if (!state.sync.isDeactivated || selectPendingCount(state) > 0) {
+    return null;
+  }
+  return selectFailedItems(state).every(isRolledBack)
+    ? 'deactivated'
+    : 'deactivated_unsent';
 }
 
 /** Loads a staff member's data from the device, with no network request. Sync starts with `resumeSync`. */

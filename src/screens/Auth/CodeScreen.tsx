@@ -5,6 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {AuthFooter} from '../../components/Auth/AuthFooter';
 import {AuthLayout} from '../../components/Auth/AuthLayout';
+import {FlushFailureDialog} from '../../components/Auth/FlushFailureDialog';
+import {useVerifiedSignIn} from '../../components/Auth/useVerifiedSignIn';
 import {
   Button,
   CODE_LENGTH,
@@ -38,27 +40,23 @@ export const CodeScreen: FC<AuthScreenProps<'Code'>> = ({
   const getErrorMessage = useSignInErrorMessage();
   const {remainingSeconds, restartCountdown} = useCountdown(resendAfterSeconds);
   const [isResending, setIsResending] = useState(false);
+  const {blocked, flushAndContinue, continueSignIn} = useVerifiedSignIn(
+    account =>
+      navigation.replace(
+        account.memberships.length > 0 ? 'ChooseBusiness' : 'CreateBusiness',
+        account,
+      ),
+  );
 
   const form = useFormik({
     initialValues: {code: ''},
     validationSchema,
     validateOnChange: false,
-    async onSubmit({code}, {setFieldError}) {
-      try {
-        const account = await verifyCode(phone, code);
-        if (account) {
-          navigation.replace(
-            account.memberships.length > 0
-              ? 'ChooseBusiness'
-              : 'CreateBusiness',
-            account,
-          );
-        }
-      } catch (error) {
-        setFieldError('code', getErrorMessage(error));
-      }
-    },
+    onSubmit: ({code}): Promise<void> =>
+      verifyCode(phone, code).then(flushAndContinue).catch(showError),
   });
+  const showError = (error: unknown): void =>
+    form.setFieldError('code', getErrorMessage(error));
 
   const resendCode = async (): Promise<void> => {
     setIsResending(true);
@@ -67,7 +65,7 @@ export const CodeScreen: FC<AuthScreenProps<'Code'>> = ({
       form.resetForm({values: {code: ''}});
       showToast(t('auth.codeResent'));
     } catch (error) {
-      form.setFieldError('code', getErrorMessage(error));
+      showError(error);
     }
     setIsResending(false);
   };
@@ -108,6 +106,14 @@ export const CodeScreen: FC<AuthScreenProps<'Code'>> = ({
           />
         )}
       </Row>
+      {blocked && (
+        <FlushFailureDialog
+          failure={blocked.failure}
+          onRetry={() => flushAndContinue(blocked.signIn).catch(showError)}
+          onRestart={navigation.goBack}
+          onContinue={() => continueSignIn(blocked.signIn).catch(showError)}
+        />
+      )}
     </AuthLayout>
   );
 };

@@ -79,7 +79,15 @@ export const CreateBusinessScreen: FC<AuthScreenProps<'CreateBusiness'>> = ({
             onPress={form.submitForm}
           />
         }>
-        <Banner tone="info" message={t('auth.staffHint')} />
+        {route.params.isDeactivated ? (
+          <Banner
+            tone="warning"
+            title={t('errors.deactivated')}
+            message={t('auth.deactivatedHint')}
+          />
+        ) : (
+          <Banner tone="info" message={t('auth.staffHint')} />
+        )}
         <FormTextField
           name="name"
           label={t('auth.businessName')}

@@ -5,6 +5,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DeleteAccountButton} from '../../components/Settings/account/DeleteAccountButton';
+import {FailedRecordsBanner} from '../../components/Settings/account/FailedRecordsBanner';
 import {UnsentBanner} from '../../components/Settings/account/UnsentBanner';
 import {OfflineBanner} from '../../components/Settings/OfflineBanner';
 import {
@@ -15,7 +16,7 @@ import {
   StackHeader,
 } from '../../components/ui';
 import {deleteAccount} from '../../features/account/deleteAccount';
-import {selectUnsentCount} from '../../features/account/selectors';
+import {selectBlockingCount} from '../../features/account/selectors';
 import {useAuth} from '../../features/auth/useAuth';
 import {selectBusiness} from '../../features/records/cacheSelectors';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -25,7 +26,7 @@ export const DeleteAccountScreen: FC = () => {
   const dispatch = useAppDispatch();
   const auth = useAuth();
   const business = useAppSelector(selectBusiness);
-  const unsentCount = useAppSelector(selectUnsentCount);
+  const unsentCount = useAppSelector(selectBlockingCount);
   const deleteAndSignOut = async () => {
     await dispatch(deleteAccount());
     await auth.signOut();
@@ -51,6 +52,7 @@ export const DeleteAccountScreen: FC = () => {
       ) : (
         <OfflineBanner />
       )}
+      <FailedRecordsBanner />
       <SectionHeader title={t('account.effects')} />
       <ListCard>
         <ListRow

@@ -15,7 +15,7 @@ import {
   showToast,
   StackHeader,
 } from '../../components/ui';
-import {selectUnsentCount} from '../../features/account/selectors';
+import {selectBlockingCount} from '../../features/account/selectors';
 import {selectBusiness} from '../../features/records/cacheSelectors';
 import {useOnlineCommand} from '../../features/sync/useOnlineCommand';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
@@ -25,7 +25,7 @@ export const DeleteBusinessScreen: FC = () => {
   const {t} = useTranslation();
   const getErrorMessage = useErrorMessage();
   const {name, deletionRequestedAt} = useAppSelector(selectBusiness);
-  const unsentCount = useAppSelector(selectUnsentCount);
+  const unsentCount = useAppSelector(selectBlockingCount);
   const deletion = useOnlineCommand((api, body: {businessName: string}) =>
     readResponse(api.PUT('/business-deletion', {body})),
   );

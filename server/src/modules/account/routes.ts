@@ -2,7 +2,7 @@ import {LANGUAGES} from '@dinavaravu/domain';
 import {z} from 'zod';
 import {runInTransaction} from '../../db/transaction';
 import {defineRoute} from '../../http/defineRoute';
-import {emptyResponseSchema, noteSchema} from '../../http/fields';
+import {noteSchema} from '../../http/fields';
 import {businessSchema} from '../businesses/schemas';
 import {staffSchema} from '../staff/schemas';
 import {
@@ -36,10 +36,10 @@ export const accountRoutes = [
     summary:
       "Delete the caller's sign-in and phone number. Their records stay.",
     access: 'token',
-    response: emptyResponseSchema,
+    response: z.object({isDeleted: z.boolean()}),
     handleRequest({context}) {
       runInTransaction(context.db, () => deleteAccount(context));
-      return {};
+      return {isDeleted: true};
     },
   }),
   defineRoute({

@@ -15,6 +15,7 @@ const deactivatedMembershipSchema = z
   .object({
     staffId: z.string(),
     businessId: z.string(),
+    serverEpoch: z.string().describe('The token cannot pull it.'),
     token: z
       .string()
       .nullable()
@@ -29,13 +30,15 @@ export const bindingSchema = z.object({
   agentCode: z.string(),
 });
 
-export const signInSchema = z.object({
-  token: z.string(),
-  staff: z.union([staffSchema, z.null()]),
-  agentCode: z.string().nullable(),
-  memberships: z.array(membershipSchema),
-  deactivatedMemberships: z.array(deactivatedMembershipSchema),
-});
+export const signInSchema = z
+  .object({
+    token: z.string(),
+    staff: z.union([staffSchema, z.null()]),
+    agentCode: z.string().nullable(),
+    memberships: z.array(membershipSchema),
+    deactivatedMemberships: z.array(deactivatedMembershipSchema),
+  })
+  .meta({id: 'SignIn'});
 
 export type Binding = z.infer<typeof bindingSchema>;
 export type SignIn = z.infer<typeof signInSchema>;

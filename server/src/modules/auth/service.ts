@@ -36,7 +36,7 @@ function issueDeactivatedTokens(
       const token = haveTokensExpired(context, member)
         ? null
         : issueToken(context, authUserId, membership).bearerToken;
-      return {...membership, token};
+      return {...membership, token, serverEpoch: context.serverEpoch};
     });
 }
 

@@ -3,11 +3,13 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAuth} from '../../../features/auth/useAuth';
+import {useAppSelector} from '../../../store/hooks';
 import {Banner, ConfirmDialog, ListRow} from '../../ui';
 
 export const SignOutRow: FC<{unsentCount: number}> = ({unsentCount}) => {
   const {t} = useTranslation();
   const auth = useAuth();
+  const isDeactivated = useAppSelector(state => state.sync.isDeactivated);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -32,7 +34,11 @@ export const SignOutRow: FC<{unsentCount: number}> = ({unsentCount}) => {
             tone="warning"
             icon={CloudUpload}
             title={t('settings.unsentCount', {count: unsentCount})}
-            message={t('settings.unsentKept')}
+            message={t(
+              isDeactivated
+                ? 'settings.unsentKeptDeactivated'
+                : 'settings.unsentKept',
+            )}
           />
         )}
       </ConfirmDialog>
