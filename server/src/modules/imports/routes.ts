@@ -50,7 +50,6 @@ export const importRoutes = [
     path: '/imports/{id}/commit',
     summary: 'Add the missing loans of a previewed file',
     access: 'manager',
-    isCommand: true,
     params: idParamsSchema,
     response: importResultSchema,
     handleRequest: ({context, params}) => commitImport(context, params.id),

@@ -1,11 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import {setImmediate} from 'node:timers/promises';
 import type {StaffContext} from '../../context';
+import {runInTransaction} from '../../db/transaction';
 import type {UploadedFile} from '../../http/defineRoute';
 import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
 import {runExclusively} from '../../runExclusively';
+import {yieldToRequests} from '../../yieldToRequests';
 import {recordAuditEvent} from '../audit/service';
 import {assertWritable} from '../subscription/service';
+import {readBookVersion} from './bookVersion';
 import {
   type DraftSource,
   getDraftSource,
@@ -39,7 +41,7 @@ async function createPreview(
     mapping.defaultScheduleType,
   );
   saveDraft(context, {...source, id, loans});
-  await setImmediate();
+  await yieldToRequests();
   const plan = planImport(context.business.id, readStoredBook(context), loans);
   return {
     ...summarizePlan(id, plan),
@@ -88,22 +90,34 @@ export function rematchColumns(
   return runExclusively(() => createPreview(context, {...source, mapping}));
 }
 
-/** Runs in the command's transaction. It plans again, because the book may have changed since the preview. */
-export function commitImport(context: StaffContext, id: string): ImportResult {
+/** Plans again, because the book may have changed since the preview, and then writes in one transaction. */
+export async function commitImport(
+  context: StaffContext,
+  id: string,
+): Promise<ImportResult> {
   const {fileName, loans, result: earlierResult} = getImport(context, id);
   if (earlierResult) {
     return earlierResult;
   }
+  assertWritable(context);
+  const bookVersion = readBookVersion(context);
   const book = readStoredBook(context);
   const plan = planImport(context.business.id, book, loans);
   const result = summarizePlan(id, plan);
-  writeLoans(context, book, plan.newLoans);
-  markCommitted(context, result);
-  recordAuditEvent(context, {
-    entityType: 'import',
-    entityId: id,
-    action: 'create',
-    after: {fileName, ...result},
+
+  await yieldToRequests();
+  if (readBookVersion(context) !== bookVersion) {
+    return commitImport(context, id);
+  }
+  runInTransaction(context.db, () => {
+    writeLoans(context, book, plan.newLoans);
+    markCommitted(context, result);
+    recordAuditEvent(context, {
+      entityType: 'import',
+      entityId: id,
+      action: 'create',
+      after: {fileName, ...result},
+    });
   });
   return result;
 }

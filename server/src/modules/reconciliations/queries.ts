@@ -19,7 +19,7 @@ import {
   type ReconciliationStatus,
   staff,
 } from '../../db/schema';
-import {matchPlaceholders, prepareOnce} from '../../db/statements';
+import {matchAny, prepareOnce} from '../../db/statements';
 import type {BusinessContext} from '../../db/transaction';
 import {ApiError} from '../../errors';
 import {type Page, type PageQuery, readPage} from '../../http/paging';
@@ -83,21 +83,22 @@ export function insertItem(
   getItemInsert(db).run({businessId: business.id, ...item});
 }
 
-const getStatusUpdate = prepareOnce(db =>
-  db
-    .update(entries)
-    .set({upiMatchStatus: sql`${sql.placeholder('status')}`})
-    .where(matchPlaceholders(entries.businessId, entries.id))
-    .prepare(),
-);
-
-/** The status is not synced, so it does not stamp the entry. */
+/** The status is not synced, so it does not stamp the entries. */
 export function setUpiMatchStatus(
   {db, business}: BusinessContext,
-  id: string,
+  entryIds: string[],
   status: UpiMatchStatus,
 ): void {
-  getStatusUpdate(db).run({businessId: business.id, id, status});
+  db.update(entries)
+    .set({upiMatchStatus: status})
+    .where(
+      and(
+        eq(entries.businessId, business.id),
+        matchAny(entries.id, entryIds),
+        sql`${entries.upiMatchStatus} is not ${status}`,
+      ),
+    )
+    .run();
 }
 
 export function listReconciliations(

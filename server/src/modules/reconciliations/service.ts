@@ -1,12 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import {setImmediate} from 'node:timers/promises';
-import {addDays, sumAmounts} from '@dinavaravu/domain';
+import {addDays, sumAmounts, UPI_MATCH_STATUSES} from '@dinavaravu/domain';
 import type {StaffContext} from '../../context';
 import {reconciliations, type ReconciliationStatus} from '../../db/schema';
 import {runInTransaction} from '../../db/transaction';
 import type {UploadedFile} from '../../http/defineRoute';
 import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
 import {runExclusively} from '../../runExclusively';
+import {yieldToRequests} from '../../yieldToRequests';
 import {assertWritable} from '../subscription/service';
 import {matchEntries, type MatchItem, type UpiEntry} from './matchEntries';
 import {insertItem, listUpiEntries, setUpiMatchStatus} from './queries';
@@ -64,24 +64,19 @@ function storeResult(
     .values({...reconciliation, businessId: context.business.id})
     .run();
 
-  const statusesByEntryId = new Map(
-    entries.map(entry => [entry.id, entry.upiMatchStatus]),
-  );
-  items.forEach((item, position) => {
-    const {entryId, status} = item;
+  items.forEach((item, position) =>
     insertItem(context, {
       reconciliationId: reconciliation.id,
       position,
       ...item,
-    });
-    if (
-      entryId &&
-      status !== 'no_entry' &&
-      status !== statusesByEntryId.get(entryId)
-    ) {
-      setUpiMatchStatus(context, entryId, status);
-    }
-  });
+    }),
+  );
+  for (const status of UPI_MATCH_STATUSES) {
+    const entryIds = items
+      .filter(item => item.status === status)
+      .flatMap(item => item.entryId ?? []);
+    setUpiMatchStatus(context, entryIds, status);
+  }
   return reconciliation;
 }
 
@@ -97,7 +92,7 @@ export async function reconcileStatement(
       listNearbyEntries: period => listNearbyEntries(context, period),
     }),
   );
-  await setImmediate();
+  await yieldToRequests();
   return runInTransaction(context.db, () =>
     storeResult(context, fileName, statement),
   );
