@@ -21,6 +21,15 @@ function hasDigitGroups({cells}: SheetRow, index: number): boolean {
   );
 }
 
+/** Tests for the cells of `10,000` or `1,00,000`, whose last group is no value by itself. */
+function hasZeroGroup(row: SheetRow): boolean {
+  return row.cells.some(
+    (cell, index) =>
+      ZERO_GROUP_PATTERN.test(cell) &&
+      /^\D*\d{1,3}$/.test(getCell(row, index - 1)),
+  );
+}
+
 /** `1,500` is two values when other rows have a number in the second column too. */
 function listSplitAmountRows(rows: SheetRow[], index: number): SheetRow[] {
   const isNextColumnNumeric = rows.some(
@@ -62,8 +71,6 @@ export function findShiftedRows(
     ...listWideRows(table),
     ...listOverflowingRows(table),
     ...amountIndexes.flatMap(index => listSplitAmountRows(rows, index)),
-    ...rows.filter(({cells}) =>
-      cells.some(cell => ZERO_GROUP_PATTERN.test(cell)),
-    ),
+    ...rows.filter(hasZeroGroup),
   ]);
 }

@@ -99,6 +99,14 @@ test('refuses only the month-first date of a day-first column', async () => {
   ]);
 });
 
+test('does not take a loan in a single cell for a note', async () => {
+  const content = `${buildLoanCsv({})}\r\n${buildLoanRows()[1].join(';')}`;
+
+  expect((await previewInNewBusiness(content)).rowErrors).toMatchObject([
+    {row: 3},
+  ]);
+});
+
 test('skips a row of dashes', async () => {
   const content = `${buildLoanCsv({})}\r\n-,-,-,-,-,-,-,-,-,-`;
 

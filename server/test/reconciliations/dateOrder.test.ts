@@ -122,6 +122,19 @@ test('restores the date cells that Excel made of month-first dates', async () =>
   });
 });
 
+test('keeps the date cells that an entry confirms in both orders', async () => {
+  const {reconcileStatement} = await createReconciliationFixture();
+  const rows = ['2027-01-02', '2027-01-08', '2027-08-01'].map(date =>
+    buildCreditRow(`UPI/${UTR}`, '500', date),
+  );
+
+  const result = await reconcileStatement(
+    await buildWorkbook({Sheet1: [HEADER, ...rows]}),
+  );
+
+  expect(result.fromDate).toBe('2027-01-02');
+});
+
 test('keeps a date cell that no entry contradicts', async () => {
   const {reconcileStatement} = await createReconciliationFixture();
   const rows = [HEADER, ...buildCashRows('2026-12-05')];

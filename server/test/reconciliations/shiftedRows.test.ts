@@ -41,6 +41,10 @@ test.each([
     `${FIRST_ROWS},\n08/01/2027,UPI/${UTR},,500,9500,`,
   ],
   [
+    'a cheque number of 000',
+    `Date,Chq No,Narration,Credit\n08/01/2027,000,UPI/${UTR},500`,
+  ],
+  [
     'commas in its footer',
     `${FIRST_ROWS}\n08/01/2027,UPI/${UTR},,500,9500\nOffice: 12, First Floor, West Masi Street, Madurai, Tamil Nadu, 625001`,
   ],

@@ -11,6 +11,8 @@ const DITTO_PATTERN = /^(["”“〃]|''|,,|-? ?do ?-?|ditto)$/i;
 /** The keywords of labels that are never a customer's whole name. */
 const SUM_KEYWORD_PATTERN =
   /^((sub|grand|page|line)?totals?(ason\d*)?|[bc]f|(brought|carried)forward|மொத்தம்|கூட்டுத்தொகை)$/;
+/** A loan that was pasted into one cell, or written with another delimiter, has its amounts in a row. */
+const AMOUNT_SEQUENCE_PATTERN = /\d{3}[,;| ]+\d{3,8}[,;| ]+\d/;
 const AMOUNT_FIELDS: ImportField[] = [
   'principal',
   'totalPayable',
@@ -55,12 +57,14 @@ function isLoanRow({columnsByField}: LoanTable, row: FilledRow): boolean {
       AMOUNT_FIELDS.some(hasValue)
     );
   }
-  const isNote = row.cells.filter(Boolean).length === 1;
+  const [firstText = '', ...otherTexts] = row.cells.filter(Boolean);
+  if (otherTexts.length === 0) {
+    return AMOUNT_SEQUENCE_PATTERN.test(firstText);
+  }
   return (
-    !isNote &&
-    (hasValue('name') ||
-      hasDetails ||
-      (hasValue('accountNumber') && hasValue('principal')))
+    hasValue('name') ||
+    hasDetails ||
+    (hasValue('accountNumber') && hasValue('principal'))
   );
 }
 

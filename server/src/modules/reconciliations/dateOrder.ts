@@ -150,11 +150,13 @@ export function resolveDates(
         )
       : monthFirst;
   }
-  if (isAlternative(parseSwappedDateCell)) {
-    const swapped = readDates(statement, parseSwappedDateCell);
-    if (isConfirmedByEntry(swapped, evidence)) {
-      return swapped;
-    }
+  const dayFirst = readDates(statement, parseDateCell);
+  if (!isAlternative(parseSwappedDateCell)) {
+    return dayFirst;
   }
-  return readDates(statement, parseDateCell);
+  // A date cell is not ambiguous, so only an entry can overrule it.
+  const readings = [dayFirst, readDates(statement, parseSwappedDateCell)];
+  return (
+    readings.find(reading => isConfirmedByEntry(reading, evidence)) ?? dayFirst
+  );
 }
