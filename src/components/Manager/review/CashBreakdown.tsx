@@ -18,24 +18,25 @@ const SubmissionDetails: FC<{submission: Schemas['CloseSubmission']}> = ({
     <>
       <Divider />
       {denominations && (
-        <Row
-          isWrapping
-          gap="xs"
-          role="group"
-          aria-label={t('review.notesCounted')}>
-          {denominations.notes
-            .filter(({count}) => count > 0)
-            .map(({rupees, count}) => (
-              <Badge key={rupees} label={`₹${rupees} × ${count}`} />
-            ))}
-          {denominations.coinsAmount > 0 && (
-            <Badge
-              label={t('review.coins', {
-                amount: formatPaise(denominations.coinsAmount),
-              })}
-            />
-          )}
-        </Row>
+        <Column gap="xs" role="group" aria-label={t('review.notesCounted')}>
+          <Text variant="caption" tone="secondary">
+            {t('review.notesCounted')}
+          </Text>
+          <Row isWrapping gap="xs">
+            {denominations.notes
+              .filter(({count}) => count > 0)
+              .map(({rupees, count}) => (
+                <Badge key={rupees} label={`₹${rupees} × ${count}`} />
+              ))}
+            {denominations.coinsAmount > 0 && (
+              <Badge
+                label={t('review.coins', {
+                  amount: formatPaise(denominations.coinsAmount),
+                })}
+              />
+            )}
+          </Row>
+        </Column>
       )}
       <Column>
         <Text variant="caption" tone="secondary">

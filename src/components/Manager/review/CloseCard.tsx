@@ -1,10 +1,10 @@
-import {getDayStatus} from '@dinavaravu/domain';
+import {formatPaise, getDayStatus} from '@dinavaravu/domain';
 import {type FC, memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../../api/types';
 import {useAppNavigation} from '../../../hooks/useAppNavigation';
 import {useDateFormat} from '../../../hooks/useDateFormat';
-import {Badge, Card, Row} from '../../ui';
+import {Badge, Card, Row, Text} from '../../ui';
 import {AgentAmountRow} from './AgentAmountRow';
 import {describeDayStatus} from './describeDayStatus';
 import {VarianceBadge} from './VarianceBadge';
@@ -15,6 +15,7 @@ export const CloseCard: FC<Props> = memo(({close, today}) => {
   const {t} = useTranslation();
   const {formatDay} = useDateFormat();
   const {navigate} = useAppNavigation();
+  const {cashCollected, expectedUpi} = close.totals;
   const status = getDayStatus(close);
   const isNeverClosed = status === 'open' && close.date < today;
   // The list's filter already says submitted or approved.
@@ -27,9 +28,15 @@ export const CloseCard: FC<Props> = memo(({close, today}) => {
         subtitle={
           close.date === today ? t('common.today') : formatDay(close.date)
         }
-        amount={close.totals.cashCollected + close.totals.expectedUpi}
+        amount={cashCollected + expectedUpi}
         amountCaption={t('review.collected')}
       />
+      <Text variant="caption" tone="secondary">
+        {t('dashboard.byMethod', {
+          cash: formatPaise(cashCollected),
+          upi: formatPaise(expectedUpi),
+        })}
+      </Text>
       <Row isWrapping>
         {isNeverClosed && (
           <Badge tone="warning" label={t('review.neverClosed')} />
