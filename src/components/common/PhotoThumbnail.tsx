@@ -1,6 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import {type FC, useState} from 'react';
-import {Image, StyleSheet} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import {usePhotoUri} from '../../features/photos/usePhotoUri';
 import {colors, radii, sizes} from '../../theme';
 import {Skeleton, Touchable} from '../ui';
@@ -27,12 +27,16 @@ export const PhotoThumbnail: FC<Props> = ({
       <Touchable
         aria-label={label}
         onPress={() => setIsViewerOpen(true)}
-        style={[styles.frame, dimensions]}>
-        {uri ? (
-          <Image source={{uri}} resizeMethod="resize" style={dimensions} />
-        ) : null}
-        {isPending && <Skeleton {...dimensions} />}
-        {isError && <ImageOff color={colors.textSecondary} size={sizes.icon} />}
+        style={[styles.centered, dimensions]}>
+        <View style={[styles.centered, styles.frame, dimensions]}>
+          {uri ? (
+            <Image source={{uri}} resizeMethod="resize" style={dimensions} />
+          ) : null}
+          {isPending && <Skeleton {...dimensions} />}
+          {isError && (
+            <ImageOff color={colors.textSecondary} size={sizes.icon} />
+          )}
+        </View>
       </Touchable>
       {isViewerOpen && (
         <PhotoViewer
@@ -46,9 +50,8 @@ export const PhotoThumbnail: FC<Props> = ({
 };
 
 const styles = StyleSheet.create({
+  centered: {alignItems: 'center', justifyContent: 'center'},
   frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.input,
     backgroundColor: colors.border,

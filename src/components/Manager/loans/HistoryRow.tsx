@@ -44,6 +44,7 @@ export const HistoryRow = memo<{item: HistoryItem}>(({item}) => {
         <View style={styles.thumbnail}>
           <PhotoThumbnail
             photoKey={proofKey}
+            size={sizes.tile}
             label={t('loans.history.proof')}
           />
         </View>
@@ -83,6 +84,6 @@ export const HistoryRow = memo<{item: HistoryItem}>(({item}) => {
 });
 
 const styles = StyleSheet.create({
-  // The photo replaces the smaller icon tile, and the titles stay aligned.
+  // Cancels the part of the touch target outside the photo, so the titles stay aligned.
   thumbnail: {marginHorizontal: (sizes.tile - sizes.touchTarget) / 2},
 });
