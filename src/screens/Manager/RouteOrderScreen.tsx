@@ -1,23 +1,14 @@
 import {type FC, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../../api/types';
-import {usePositionOptions} from '../../components/Manager/customers/usePositionOptions';
 import {useSaveChange} from '../../components/Manager/edits/useSaveChange';
+import {PositionSheet} from '../../components/Manager/lines/PositionSheet';
 import {
   RouteOrderList,
   SECTION_SIZE,
 } from '../../components/Manager/lines/RouteOrderList';
-import {
-  ChipRow,
-  type Option,
-  OptionSheet,
-  Screen,
-  StackHeader,
-} from '../../components/ui';
-import {
-  getCurrentPosition,
-  resolveRouteOrder,
-} from '../../features/customers/routePosition';
+import {ChipRow, type Option, Screen, StackHeader} from '../../components/ui';
+import {resolveRouteOrder} from '../../features/customers/routePosition';
 import {selectLineCustomers} from '../../features/customers/selectors';
 import {selectLinesById} from '../../features/records/lineSelectors';
 import {useReadOnlyReason} from '../../features/sync/useReadOnlyReason';
@@ -54,10 +45,6 @@ export const RouteOrderScreen: FC<AppScreenProps<'RouteOrder'>> = ({route}) => {
   const [failureCount, setFailureCount] = useState(0);
   const [selectedCustomer, setSelectedCustomer] = useState<Customer | null>(
     null,
-  );
-  const positionOptions = usePositionOptions(
-    customers,
-    selectedCustomer?.id ?? '',
   );
 
   const moveCustomer = ({id, name}: Customer, position: string): void => {
@@ -100,12 +87,9 @@ export const RouteOrderScreen: FC<AppScreenProps<'RouteOrder'>> = ({route}) => {
         onMovePress={setSelectedCustomer}
       />
       {selectedCustomer && (
-        <OptionSheet
-          isVisible
-          title={t('customers.form.position')}
-          subtitle={selectedCustomer.name}
-          options={positionOptions}
-          value={getCurrentPosition(customers, selectedCustomer.id)}
+        <PositionSheet
+          customer={selectedCustomer}
+          customers={customers}
           onChange={position => moveCustomer(selectedCustomer, position)}
           onClose={() => setSelectedCustomer(null)}
         />

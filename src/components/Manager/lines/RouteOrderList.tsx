@@ -1,4 +1,4 @@
-import {type FC, useMemo} from 'react';
+import {type FC, useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
@@ -15,6 +15,8 @@ type Customer = Schemas['Customer'];
 
 /** A sortable grid mounts all its rows, so a long line is shown one section at a time. */
 export const SECTION_SIZE = 30;
+/** Fills a screen. The other rows of a section mount after the first frame. */
+const INITIAL_ROW_COUNT = 10;
 
 type Props = {
   /** The whole line, in route order. */
@@ -34,9 +36,10 @@ export const RouteOrderList: FC<Props> = ({
 }) => {
   const {t} = useTranslation();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const rowCount = useDeferredValue(SECTION_SIZE, INITIAL_ROW_COUNT);
   const section = useMemo(
-    () => customers.slice(startIndex, startIndex + SECTION_SIZE),
-    [customers, startIndex],
+    () => customers.slice(startIndex, startIndex + rowCount),
+    [customers, startIndex, rowCount],
   );
 
   const handleDragEnd = ({
