@@ -18,11 +18,15 @@ const SubmissionDetails: FC<{submission: Schemas['CloseSubmission']}> = ({
     <>
       <Divider />
       {denominations && (
-        <Column gap="xs" role="group" aria-label={t('review.notesCounted')}>
+        <Column gap="xs">
           <Text variant="caption" tone="secondary">
             {t('review.notesCounted')}
           </Text>
-          <Row isWrapping gap="xs">
+          <Row
+            isWrapping
+            gap="xs"
+            role="group"
+            aria-label={t('review.notesCounted')}>
             {denominations.notes
               .filter(({count}) => count > 0)
               .map(({rupees, count}) => (
