@@ -69,7 +69,11 @@ export const ListRow: FC<Props> = ({
         </View>
         {children}
       </Column>
-      {hasChevron && <ChevronRight color={surface.text} size={sizes.icon} />}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <ChevronRight color={surface.text} size={sizes.icon} />
+        </View>
+      )}
     </>
   );
   return onPress ? (
@@ -102,4 +106,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   titles: {flexGrow: 1, flexShrink: 1},
+  // The icon's box is blank at its sides, and the title can use that width.
+  chevron: {marginLeft: -spacing.sm, marginRight: -spacing.xs},
 });
