@@ -6,6 +6,8 @@ import {MIGRATIONS_DIRECTORY} from '../paths';
 
 // The driver is synchronous, so every request waits while one waits for the write lock.
 const BUSY_TIMEOUT_MS = 2000;
+// An entry changes about 10 pages, so the default of 1000 runs a checkpoint every 100 entries.
+const CHECKPOINT_PAGE_COUNT = 8000;
 const MIGRATION_CONFIG = {migrationsFolder: MIGRATIONS_DIRECTORY};
 
 export type Database = BetterSQLite3Database & {$client: Sqlite.Database};
@@ -39,6 +41,7 @@ export function assertKnownSchema(db: Database): void {
 export function openDatabase(source: string | Buffer): Database {
   const db = connectDatabase(source);
   db.$client.pragma('journal_mode = WAL');
+  db.$client.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
   migrate(db, MIGRATION_CONFIG);
   assertKnownSchema(db);
   return db;
