@@ -13,7 +13,7 @@ async function previewSecondLoan() {
   return {...fixture, file, preview: await fixture.previewFile(file)};
 }
 
-/** Runs `change` between the plan and the transaction of the next commit. */
+/** Runs `change` after the next commit has read the book and before its transaction. */
 function interleaveChange(change) {
   vi.mocked(yieldToRequests).mockImplementationOnce(change);
 }

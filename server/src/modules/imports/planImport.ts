@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {yieldToRequests} from '../../yieldToRequests';
 import {findConflicts} from './conflicts';
 import {
   deriveId,
@@ -73,13 +74,15 @@ function createConflictError(
 }
 
 /** Decides which of a file's loans the business lacks, and the line and customer of each. Writes nothing. */
-export function planImport(
+export async function planImport(
   businessId: string,
   book: StoredBook,
   fileLoans: FileLoan[],
-): ImportPlan {
+): Promise<ImportPlan> {
   const loans = identifyLoans(businessId, book, fileLoans);
+  await yieldToRequests();
   const storedLoans = pairLoans(loans, book.loans);
+  await yieldToRequests();
   const customerIdsByKey = new Map(
     book.customers.map(customer => [getCustomerKey(customer), customer.id]),
   );

@@ -42,7 +42,11 @@ async function createPreview(
   );
   saveDraft(context, {...source, id, loans});
   await yieldToRequests();
-  const plan = planImport(context.business.id, readStoredBook(context), loans);
+  const plan = await planImport(
+    context.business.id,
+    readStoredBook(context),
+    loans,
+  );
   return {
     ...summarizePlan(id, plan),
     ...summarizeTables(tables),
@@ -102,7 +106,7 @@ export async function commitImport(
   assertWritable(context);
   const bookVersion = readBookVersion(context);
   const book = readStoredBook(context);
-  const plan = planImport(context.business.id, book, loans);
+  const plan = await planImport(context.business.id, book, loans);
   const result = summarizePlan(id, plan);
 
   await yieldToRequests();

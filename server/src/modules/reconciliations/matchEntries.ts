@@ -15,6 +15,8 @@ export type MatchItem = Omit<
   'businessId' | 'reconciliationId' | 'position'
 >;
 
+export type MatchResult = {items: MatchItem[]; foundEarlierCount: number};
+
 function describeMissingEntry({id, date, amount, upiRef}: UpiEntry): MatchItem {
   return {
     status: 'not_in_statement',
@@ -98,7 +100,7 @@ function groupEntriesByCredit(
 export function matchEntries(
   {credits, fromDate, toDate}: Statement,
   entries: UpiEntry[],
-): {items: MatchItem[]; foundEarlierCount: number} {
+): MatchResult {
   const entriesByCredit = groupEntriesByCredit(credits, entries);
   const foundEntries = new Set([...entriesByCredit.values()].flat());
   const absentEntries = entries.filter(

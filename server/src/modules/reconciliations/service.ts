@@ -8,11 +8,18 @@ import {readSpreadsheet} from '../../spreadsheets/readSpreadsheet';
 import {runExclusively} from '../../runExclusively';
 import {yieldToRequests} from '../../yieldToRequests';
 import {assertWritable} from '../subscription/service';
-import {matchEntries, type MatchItem, type UpiEntry} from './matchEntries';
+import {
+  matchEntries,
+  type MatchItem,
+  type MatchResult,
+  type UpiEntry,
+} from './matchEntries';
 import {insertItem, listUpiEntries, setUpiMatchStatus} from './queries';
 import {readStatement, type Statement} from './readStatement';
 import type {Reconciliation} from './schemas';
 import type {Period} from './statementPeriod';
+
+const ENTRIES_PER_BATCH = 5000;
 
 /** A customer may pay some days before the visit at which the agent records it. */
 const SEARCH_MARGIN_DAYS = 7;
@@ -45,11 +52,9 @@ function calculateTotals(items: MatchItem[]): Reconciliation['totals'] {
 function storeResult(
   context: StaffContext,
   fileName: string,
-  statement: Statement,
+  {fromDate, toDate}: Statement,
+  {items, foundEarlierCount}: MatchResult,
 ): Reconciliation {
-  const {fromDate, toDate} = statement;
-  const entries = listNearbyEntries(context, statement);
-  const {items, foundEarlierCount} = matchEntries(statement, entries);
   const reconciliation = {
     id: randomUUID(),
     createdAt: context.now,
@@ -71,13 +76,23 @@ function storeResult(
       ...item,
     }),
   );
+  return reconciliation;
+}
+
+/** Each status is correct on its own, so the batches need no common transaction. */
+async function storeEntryStatuses(
+  context: StaffContext,
+  items: MatchItem[],
+): Promise<void> {
   for (const status of UPI_MATCH_STATUSES) {
     const entryIds = items
       .filter(item => item.status === status)
       .flatMap(item => item.entryId ?? []);
-    setUpiMatchStatus(context, entryIds, status);
+    while (entryIds.length > 0) {
+      setUpiMatchStatus(context, entryIds.splice(0, ENTRIES_PER_BATCH), status);
+      await yieldToRequests();
+    }
   }
-  return reconciliation;
 }
 
 /** Compares a bank statement with the UPI entries and stores the result. The statement is not stored. */
@@ -86,14 +101,19 @@ export async function reconcileStatement(
   {fileName, content}: UploadedFile,
 ): Promise<Reconciliation> {
   assertWritable(context);
-  const statement = await runExclusively(async () =>
-    readStatement(await readSpreadsheet(content), {
+  return runExclusively(async () => {
+    const statement = readStatement(await readSpreadsheet(content), {
       today: context.today,
       listNearbyEntries: period => listNearbyEntries(context, period),
-    }),
-  );
-  await yieldToRequests();
-  return runInTransaction(context.db, () =>
-    storeResult(context, fileName, statement),
-  );
+    });
+    await yieldToRequests();
+    const result = matchEntries(
+      statement,
+      listNearbyEntries(context, statement),
+    );
+    await storeEntryStatuses(context, result.items);
+    return runInTransaction(context.db, () =>
+      storeResult(context, fileName, statement, result),
+    );
+  });
 }
