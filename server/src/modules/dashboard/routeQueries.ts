@@ -7,20 +7,18 @@ import {
   prepareSelect,
 } from '../../db/statements';
 import type {BusinessContext} from '../../db/transaction';
-import {getActiveSince, isRecentlyActiveLoan} from '../loanAccounts/queries';
+import {
+  getActiveSince,
+  isRecentlyActiveLoan,
+  loanStandingColumns,
+} from '../loanAccounts/queries';
 
 const selectRouteLoans = prepareSelect(
   {
     id: loanAccounts.id,
     customerId: loanAccounts.customerId,
     lineId: customers.lineId,
-    scheduleType: loanAccounts.scheduleType,
-    intervalDays: loanAccounts.intervalDays,
-    instalmentAmount: loanAccounts.instalmentAmount,
-    startDate: loanAccounts.startDate,
-    totalPayable: loanAccounts.totalPayable,
-    closedWeekdays: loanAccounts.closedWeekdays,
-    paidAmount: loanAccounts.paidAmount,
+    ...loanStandingColumns,
     deletedAt: loanAccounts.deletedAt,
   },
   select =>

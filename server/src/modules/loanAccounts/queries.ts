@@ -10,6 +10,17 @@ import {matchPlaceholders, prepareSelect} from '../../db/statements';
 import type {BusinessContext} from '../../db/transaction';
 import type {LoanAccount, RecentEntry} from './schemas';
 
+/** The columns that a loan's schedule and balance are calculated from. */
+export const loanStandingColumns = {
+  scheduleType: loanAccounts.scheduleType,
+  intervalDays: loanAccounts.intervalDays,
+  instalmentAmount: loanAccounts.instalmentAmount,
+  startDate: loanAccounts.startDate,
+  totalPayable: loanAccounts.totalPayable,
+  closedWeekdays: loanAccounts.closedWeekdays,
+  paidAmount: loanAccounts.paidAmount,
+};
+
 export const isRunningLoan = and(
   isNull(loanAccounts.deletedAt),
   lt(loanAccounts.paidAmount, loanAccounts.totalPayable),

@@ -9,7 +9,7 @@ import {
   prepareSelect,
 } from '../../db/statements';
 import type {BusinessContext} from '../../db/transaction';
-import {isRunningLoan} from '../loanAccounts/queries';
+import {isRunningLoan, loanStandingColumns} from '../loanAccounts/queries';
 import type {ReportFilter} from './schemas';
 
 export type DatedAmount = {date: string; amount: number};
@@ -44,13 +44,7 @@ const selectLoans = prepareSelect(
   {
     id: loanAccounts.id,
     accountNumber: loanAccounts.accountNumber,
-    scheduleType: loanAccounts.scheduleType,
-    intervalDays: loanAccounts.intervalDays,
-    instalmentAmount: loanAccounts.instalmentAmount,
-    startDate: loanAccounts.startDate,
-    totalPayable: loanAccounts.totalPayable,
-    closedWeekdays: loanAccounts.closedWeekdays,
-    paidAmount: loanAccounts.paidAmount,
+    ...loanStandingColumns,
     createdDate: loanAccounts.createdDate,
     deletedAt: loanAccounts.deletedAt,
     lineId: customers.lineId,
