@@ -56,7 +56,7 @@ test('the counted cash is in view after the sync warning is dismissed', async ({
   const app = await openSmallApp(business, openApp);
   await submitWithPendingExpense(app);
 
-  await app.pressButton(app.t('common.close'));
+  await app.pressButton(app.t('common.cancel'));
 
   await expect(
     app.getByRole('textbox', app.t('day.countedCash')),

@@ -42,7 +42,6 @@ export const SubmitDayButton: FC<{onSubmit: () => void}> = ({onSubmit}) => {
         title={t('errors.sync_pending')}
         message={t(isOffline ? 'day.blockedOffline' : 'day.blockedOnline')}
         confirmLabel={t('sync.syncNow')}
-        cancelLabel={t('common.close')}
         isLoading={isRefreshing}
         onConfirm={onRefresh}
         onCancel={() => setIsBlockShown(false)}
